@@ -1,0 +1,96 @@
+import type { z } from 'zod';
+
+/** Every error code with its HTTP status and English message. Status 0 never reaches HTTP. */
+export const ERRORS = {
+  offline: [0, 'No connection to the server'],
+  timeout: [0, 'The server took too long to answer'],
+  unexpected: [0, 'Something went wrong — try again'],
+  microphoneDenied: [0, 'Microphone access is off — allow it in settings to talk'],
+  invalidInput: [400, 'Some fields are not valid'],
+  signInRequired: [401, 'Please sign in again'],
+  forbidden: [403, 'You are not allowed to do this'],
+  notFound: [404, 'This item no longer exists'],
+  alreadySaved: [403, 'Your earlier attempt was saved — check it before sending this one'],
+  tooLarge: [413, 'This is too large to send'],
+  rateLimited: [429, 'Too many attempts — try again later'],
+  internal: [500, 'Something went wrong on the server'],
+  storageFull: [507, 'The server cannot save anything right now — contact your community office'],
+
+  notRegistered: [403, 'Not registered — contact your community office'],
+  wrongCode: [403, 'That code is not right'],
+  codeExpired: [403, 'That code has expired — ask for a new one'],
+  noCodeAddress: [403, 'No e-mail address to send your code to — contact your community office'],
+  codeNotSent: [502, 'The code could not be sent — try again or contact your community office'],
+
+  deviceBusy: [403, 'This device is already on a call'],
+  targetBusy: [403, 'Busy — try again in a moment'],
+  ownHome: [403, 'You cannot call your own home'],
+  callOver: [403, 'This call is no longer ringing'],
+  stationOffline: [403, 'Door station offline'],
+  unlockNotAllowed: [403, 'You can unlock only while this door is calling your home'],
+  unlockExpired: [403, 'The unlock request arrived too late — try again'],
+  relayNotSet: [403, 'This door has no lock relay — contact your community office'],
+  relayFailed: [502, 'The lock did not confirm that it opened'],
+} as const satisfies Record<string, readonly [number, string]>;
+
+export type ErrorCode = keyof typeof ERRORS;
+
+export const FIELD_ERROR_CODES = [
+  'required',
+  'invalid',
+  'tooLong',
+  'outOfRange',
+  'invalidPhone',
+  'invalidEmail',
+] as const;
+
+export type FieldErrorCode = (typeof FIELD_ERROR_CODES)[number];
+
+export interface ErrorDetails {
+  /** Field path → field error code. */
+  fields?: Record<string, string>;
+  retryAfterSeconds?: number;
+}
+
+export interface ErrorBody extends ErrorDetails {
+  code: ErrorCode;
+  message: string;
+}
+
+export class ApiError extends Error {
+  readonly code: ErrorCode;
+  readonly details: ErrorDetails;
+
+  constructor(code: ErrorCode, details: ErrorDetails = {}, message: string = ERRORS[code][1]) {
+    super(message);
+    this.code = code;
+    this.details = details;
+  }
+
+  static fromBody({ code, message, ...details }: ErrorBody): ApiError {
+    return new ApiError(code, details, message);
+  }
+
+  static forField(field: string, code: FieldErrorCode): ApiError {
+    return new ApiError('invalidInput', { fields: { [field]: code } });
+  }
+
+  toBody(): ErrorBody {
+    return { code: this.code, message: this.message, ...this.details };
+  }
+}
+
+/** A zod error map: issue messages become codes, which the app translates. */
+export function getFieldErrorCode(issue: z.core.$ZodRawIssue): FieldErrorCode {
+  const { input, code } = issue;
+  if (input === undefined || input === null || input === '') {
+    return 'required';
+  }
+  if (code === 'too_big' || code === 'too_small') {
+    if (typeof input === 'number') {
+      return 'outOfRange';
+    }
+    return code === 'too_big' ? 'tooLong' : 'required';
+  }
+  return 'invalid';
+}

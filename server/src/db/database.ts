@@ -1,0 +1,101 @@
+import { mkdirSync } from 'node:fs';
+import path from 'node:path';
+import { ApiError, type Page, type PageInput } from '@menkou/contract';
+import Sqlite from 'better-sqlite3';
+import { applyMigrations, MIGRATIONS_DIRECTORY } from './migrate';
+import { prepareQuery, type Query } from './query';
+
+export const DATABASE_FILE_NAME = 'menkou.sqlite';
+
+/** Plain SQL with named parameters. Each statement is prepared once. */
+export class Database {
+  readonly connection: Sqlite.Database;
+  private readonly queries = new Map<string, Query>();
+  private commitCallbacks: (() => void)[] = [];
+
+  constructor(dataDirectory: string, migrationsDirectory = MIGRATIONS_DIRECTORY) {
+    mkdirSync(dataDirectory, { recursive: true, mode: 0o700 });
+    this.connection = new Sqlite(path.join(dataDirectory, DATABASE_FILE_NAME));
+    this.connection.pragma('foreign_keys = ON');
+    applyMigrations(this.connection, migrationsDirectory);
+    this.connection.pragma('journal_mode = WAL');
+    this.connection.pragma('synchronous = FULL');
+    this.connection.pragma('secure_delete = ON');
+  }
+
+  /** Returns the number of changed rows. */
+  run(sql: string, parameters: object = {}): number {
+    return this.getQuery(sql).run(parameters);
+  }
+
+  selectAll<Row>(sql: string, parameters: object = {}): Row[] {
+    return this.getQuery(sql).selectAll<Row>(parameters);
+  }
+
+  selectFirst<Row>(sql: string, parameters: object = {}): Row | undefined {
+    return this.selectAll<Row>(sql, parameters)[0];
+  }
+
+  /** Throws `notFound` when the query returns no row. */
+  selectOne<Row>(sql: string, parameters: object = {}): Row {
+    const row = this.selectFirst<Row>(sql, parameters);
+    if (!row) {
+      throw new ApiError('notFound');
+    }
+    return row;
+  }
+
+  /** Runs a query whose only column is named `count`. */
+  selectCount(sql: string, parameters: object = {}): number {
+    return this.selectOne<{ count: number }>(sql, parameters).count;
+  }
+
+  /** `sql` selects a `seq` column and ends like `seq < @cursor ORDER BY seq DESC LIMIT @limit`. */
+  selectPage<Item>(sql: string, { cursor, limit }: PageInput, parameters: object): Page<Item> {
+    const rows = this.selectAll<Item & { seq?: number }>(sql, {
+      ...parameters,
+      cursor: cursor === undefined ? Number.MAX_SAFE_INTEGER : Number(cursor),
+      limit: limit + 1,
+    });
+    const items = rows.slice(0, limit);
+    const nextCursor = rows.length > limit ? String(items.at(-1)?.seq) : null;
+    for (const item of items) {
+      item.seq = undefined;
+    }
+    return { items, nextCursor };
+  }
+
+  /** Runs `action` atomically. A nested call joins the outer transaction. */
+  runTransaction<Result>(action: () => Result): Result {
+    if (this.connection.inTransaction) {
+      return action();
+    }
+    const callbacks: (() => void)[] = [];
+    this.commitCallbacks = callbacks;
+    const result = this.connection.transaction(action).immediate();
+    callbacks.forEach(callback => callback());
+    return result;
+  }
+
+  /** Defers `callback` until the current transaction commits. A rollback discards it. */
+  runAfterCommit(callback: () => void): void {
+    if (this.connection.inTransaction) {
+      this.commitCallbacks.push(callback);
+    } else {
+      callback();
+    }
+  }
+
+  close(): void {
+    this.connection.close();
+  }
+
+  private getQuery(sql: string): Query {
+    let query = this.queries.get(sql);
+    if (!query) {
+      query = prepareQuery(this.connection, sql);
+      this.queries.set(sql, query);
+    }
+    return query;
+  }
+}

@@ -1,0 +1,66 @@
+import { randomUUID } from 'node:crypto';
+import type { Home, HomeAddress } from '@menkou/contract';
+import type { Database } from '../../db/database';
+
+export interface HouseholdRow {
+  id: string;
+  communityId: string;
+  home: Home;
+  occupancyId: string;
+  voterMemberId: string | null;
+}
+
+const SELECT_HOUSEHOLDS = `
+  SELECT id, community_id AS communityId, home_json AS "home:json",
+         occupancy_id AS occupancyId, voter_member_id AS voterMemberId
+  FROM households WHERE community_id = @communityId`;
+
+export const ADDRESS_ORDER = 'building, floor, length(unit), unit';
+
+export function getHousehold(db: Database, communityId: string, id: string): HouseholdRow {
+  return db.selectOne(`${SELECT_HOUSEHOLDS} AND id = @id`, { communityId, id });
+}
+
+export function listHomes(db: Database, communityId: string): Home[] {
+  return db.selectAll(
+    `SELECT id, building, floor, unit FROM households
+     WHERE community_id = @communityId ORDER BY ${ADDRESS_ORDER}`,
+    { communityId },
+  );
+}
+
+export function listHomeIdsWithoutApp(db: Database, communityId: string): string[] {
+  const rows = db.selectAll<{ id: string }>(
+    `SELECT h.id FROM households h WHERE h.community_id = @communityId AND NOT EXISTS (
+       SELECT 1 FROM members m JOIN devices d ON d.member_id = m.id
+       WHERE m.household_id = h.id AND m.active = 1)`,
+    { communityId },
+  );
+  return rows.map(row => row.id);
+}
+
+function insertOccupancy(
+  db: Database,
+  occupancy: { occupancyId: string; id: string; now: string },
+): void {
+  db.run(
+    'INSERT INTO occupancies (id, household_id, started_at) VALUES (@occupancyId, @id, @now)',
+    occupancy,
+  );
+}
+
+export function insertHousehold(
+  db: Database,
+  communityId: string,
+  address: HomeAddress,
+  now: string,
+): string {
+  const ids = { id: randomUUID(), occupancyId: randomUUID() };
+  db.run(
+    `INSERT INTO households (id, community_id, building, floor, unit, occupancy_id)
+     VALUES (@id, @communityId, @building, @floor, @unit, @occupancyId)`,
+    { ...address, ...ids, communityId },
+  );
+  insertOccupancy(db, { ...ids, now });
+  return ids.id;
+}

@@ -1,0 +1,63 @@
+import { randomUUID } from 'node:crypto';
+import type { MemberRole, Membership } from '@menkou/contract';
+import type { Database } from '../../db/database';
+
+export interface MemberRow {
+  id: string;
+  communityId: string;
+  householdId: string | null;
+  occupancyId: string | null;
+  phone: string;
+  email: string | null;
+  displayName: string;
+  role: MemberRole;
+  active: boolean;
+}
+
+const SELECT_MEMBERS = `
+  SELECT id, community_id AS communityId, household_id AS householdId, occupancy_id AS occupancyId,
+         phone, email, display_name AS displayName, role, active AS "active:boolean"
+  FROM members`;
+
+/** A number's active members, staff first. The first is the one that a sign-in opens. */
+export function listActiveMembersByPhone(db: Database, phone: string): MemberRow[] {
+  return db.selectAll(
+    `${SELECT_MEMBERS} WHERE phone = @phone AND active = 1 ORDER BY role = 'resident', seq`,
+    { phone },
+  );
+}
+
+export function listGuardIds(db: Database, communityId: string): string[] {
+  const rows = db.selectAll<{ id: string }>(
+    "SELECT id FROM members WHERE community_id = @communityId AND role = 'guard' AND active = 1",
+    { communityId },
+  );
+  return rows.map(row => row.id);
+}
+
+/** Every active membership of the number that `memberId` has. */
+export function listMemberships(db: Database, memberId: string): Membership[] {
+  return db.selectAll(
+    `SELECT m.id, m.display_name AS displayName, m.phone, m.role, h.home_json AS "home:json"
+     FROM members own JOIN members m ON m.phone = own.phone AND m.active = 1
+     LEFT JOIN households h ON h.id = m.household_id
+     WHERE own.id = @memberId ORDER BY m.seq`,
+    { memberId },
+  );
+}
+
+export function insertMember(db: Database, member: Omit<MemberRow, 'id'>, now: string): string {
+  const id = randomUUID();
+  db.run(
+    `INSERT INTO members (id, community_id, household_id, occupancy_id, phone, email,
+                          display_name, role, active, created_at)
+     VALUES (@id, @communityId, @householdId, @occupancyId, @phone, @email,
+             @displayName, @role, @active, @now)`,
+    { ...member, id, now },
+  );
+  return id;
+}
+
+export function markMemberSignedIn(db: Database, id: string): void {
+  db.run('UPDATE members SET has_signed_in = 1 WHERE id = @id', { id });
+}

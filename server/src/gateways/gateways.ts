@@ -1,0 +1,17 @@
+import type { LockRelay } from './lockRelay';
+
+export interface SmsGateway {
+  /** `phone` is in E.164 form. Rejects when the text was not accepted for delivery. */
+  send(phone: string, text: string): Promise<void>;
+}
+
+export interface MailGateway {
+  send(mail: { to: string; subject: string; text: string }): Promise<void>;
+}
+
+/** Everything outside the server that it calls. */
+export interface Gateways {
+  lockRelay: LockRelay;
+  sms?: SmsGateway;
+  mail?: MailGateway;
+}

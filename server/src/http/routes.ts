@@ -1,0 +1,21 @@
+import type { Endpoint, EndpointGroup, OutputOf, ParsedInputOf } from '@menkou/contract';
+import type { ActorFor } from '../actor';
+
+export interface RequestDetails {
+  clientAddress: string;
+}
+
+type Handler<E extends Endpoint, Result> = (
+  input: ParsedInputOf<E>,
+  actor: ActorFor<E['access']>,
+  request: RequestDetails,
+) => Result;
+
+/**
+ * A plain handler of a non-GET endpoint runs in one transaction, under the request's
+ * Idempotency-Key. A `runAsync` handler waits for something and opens its own transactions.
+ */
+export type Route<E extends Endpoint> =
+  Handler<E, OutputOf<E>> | { runAsync: Handler<E, Promise<OutputOf<E>>> };
+
+export type Routes<Group extends EndpointGroup> = { [Name in keyof Group]: Route<Group[Name]> };

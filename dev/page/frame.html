@@ -1,0 +1,13 @@
+<!doctype html>
+<html lang="zh-TW">
+  <head>
+    <meta charset="utf-8" />
+    <meta name="viewport" content="width=device-width, initial-scale=1, viewport-fit=cover" />
+    <title>Menkou 門口</title>
+    <link rel="icon" href="data:," />
+  </head>
+  <body>
+    <main id="root"></main>
+    <script type="module" src="./frame.ts"></script>
+  </body>
+</html>

@@ -1,0 +1,33 @@
+import type { Texts } from './texts';
+
+export const account = {
+  title: ['Account', '我的'],
+  settings: ['Settings', '設定'],
+  language: ['Language', '語言'],
+  theme: ['Theme', '外觀'],
+  theme_system: ['Same as the system', '跟隨系統'],
+  theme_light: ['Light', '淺色'],
+  theme_dark: ['Dark', '深色'],
+  biometricLock: ['Biometric lock', '生物辨識鎖'],
+  biometricLockHint: [
+    'Ask for your face or fingerprint on return. Calls still ring.',
+    '回到 App 時以臉部或指紋解鎖，不影響接聽來電。',
+  ],
+  biometricsUnavailable: [
+    'Set up face or fingerprint unlock on this device first.',
+    '請先在此裝置設定臉部或指紋解鎖。',
+  ],
+  lockedTitle: ['Menkou is locked', '門口已鎖定'],
+  unlockApp: ['Unlock Menkou', '解鎖門口'],
+  useCode: ['Sign in with a new code', '改用驗證碼登入'],
+  devices: ['My devices', '我的裝置'],
+  thisDevice: ['This device', '目前裝置'],
+  lastSeen: ['Last active {{time}}', '最近使用：{{time}}'],
+  platform_android: ['Android', 'Android'],
+  platform_ios: ['iPhone or iPad', 'iPhone 或 iPad'],
+  platform_web: ['Browser', '瀏覽器'],
+  signOut: ['Sign out', '登出'],
+  signOutTitle: ['Sign out?', '要登出嗎？'],
+  signOutHint: ['This device will stop ringing.', '登出後此裝置將不會響鈴。'],
+  signOutDeviceTitle: ['Sign out {{name}}?', '要登出「{{name}}」嗎？'],
+} satisfies Texts;

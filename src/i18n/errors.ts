@@ -1,0 +1,52 @@
+import { ERRORS, type ErrorCode, type FieldErrorCode } from '@menkou/contract';
+import type { Texts } from './texts';
+
+const CHINESE_MESSAGES: Record<ErrorCode, string> = {
+  offline: '無法連線到伺服器',
+  timeout: '伺服器回應逾時',
+  unexpected: '發生錯誤，請再試一次',
+  microphoneDenied: '麥克風權限已關閉，請到設定開啟後才能通話',
+  invalidInput: '部分欄位有誤',
+  signInRequired: '請重新登入',
+  forbidden: '您沒有權限執行這項操作',
+  notFound: '這個項目已不存在',
+  alreadySaved: '上一次送出的內容已儲存，請先確認再重新送出',
+  tooLarge: '內容太大，無法傳送',
+  rateLimited: '嘗試次數過多，請稍後再試',
+  internal: '伺服器發生錯誤',
+  storageFull: '伺服器目前無法儲存資料，請聯絡社區管理室',
+  notRegistered: '此號碼尚未登記，請聯絡社區管理室',
+  wrongCode: '驗證碼不正確',
+  codeExpired: '驗證碼已失效，請重新取得',
+  noCodeAddress: '沒有可寄送驗證碼的電子郵件，請聯絡社區管理室',
+  codeNotSent: '驗證碼無法送出，請再試一次或聯絡社區管理室',
+  deviceBusy: '此裝置正在通話中',
+  targetBusy: '對方忙線中，請稍後再撥',
+  ownHome: '無法撥給自己家',
+  callOver: '這通來電已結束',
+  stationOffline: '門口機離線',
+  unlockNotAllowed: '門口機呼叫您家時才能開門',
+  unlockExpired: '開門指令逾時，請再試一次',
+  relayNotSet: '這道門尚未設定電鎖，請聯絡社區管理室',
+  relayFailed: '電鎖沒有回報已開門',
+};
+
+/** The English messages are the contract's own. */
+export const errors = Object.fromEntries(
+  Object.entries(CHINESE_MESSAGES).map(([code, chinese]) => [
+    code,
+    [ERRORS[code as ErrorCode][1], chinese] as const,
+  ]),
+) as Record<ErrorCode, Texts[string]>;
+
+export const fieldErrors: Record<FieldErrorCode, Texts[string]> = {
+  required: ['This is required', '此欄位必填'],
+  invalid: ['This is not valid', '格式不正確'],
+  tooLong: ['This is too long', '內容太長'],
+  outOfRange: ['This is out of range', '超出可接受的範圍'],
+  invalidPhone: [
+    'Enter a mobile number, such as 0912 345 678',
+    '請輸入手機號碼，例如 0912 345 678',
+  ],
+  invalidEmail: ['Enter an e-mail address', '請輸入正確的電子郵件'],
+};

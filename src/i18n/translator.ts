@@ -1,0 +1,56 @@
+import 'intl-pluralrules';
+import type { Language } from '@menkou/contract';
+import { createInstance, type i18n } from 'i18next';
+import { account } from './account';
+import { calls } from './calls';
+import { common } from './common';
+import { doors } from './doors';
+import { errors, fieldErrors } from './errors';
+import { home } from './home';
+import { inbox } from './inbox';
+import { panel } from './panel';
+import { signIn } from './signIn';
+import type { Texts } from './texts';
+
+const TEXTS_BY_FEATURE = {
+  account,
+  calls,
+  common,
+  doors,
+  errors,
+  fieldErrors,
+  home,
+  inbox,
+  panel,
+  signIn,
+};
+
+type Features = typeof TEXTS_BY_FEATURE;
+
+declare module 'i18next' {
+  interface CustomTypeOptions {
+    resources: {
+      translation: { [Feature in keyof Features]: Record<keyof Features[Feature], string> };
+    };
+  }
+}
+
+function selectLanguage(languageIndex: 0 | 1) {
+  const features = Object.entries<Texts>(TEXTS_BY_FEATURE).map(([feature, texts]) => [
+    feature,
+    Object.fromEntries(Object.entries(texts).map(([key, pair]) => [key, pair[languageIndex]])),
+  ]);
+  return { translation: Object.fromEntries(features) };
+}
+
+export function createTranslator(language: Language): i18n {
+  const translator = createInstance();
+  translator.init({
+    lng: language,
+    resources: { en: selectLanguage(0), 'zh-TW': selectLanguage(1) },
+    initAsync: false,
+    // Texts are rendered as text, never as HTML.
+    interpolation: { escapeValue: false },
+  });
+  return translator;
+}

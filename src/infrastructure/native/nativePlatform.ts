@@ -1,0 +1,42 @@
+import { Linking, Platform as OperatingSystem } from 'react-native';
+import InCallManager from 'react-native-incall-manager';
+import { createSocketIoOpener } from '../../data/socketIo';
+import type { Platform } from '../../domain/platform';
+import type { PlatformViews } from '../../domain/views';
+import { nativeBiometrics } from './nativeBiometrics';
+import { createNativeCallAudio } from './nativeCallAudio';
+import { createNativeNetwork } from './nativeNetwork';
+import { secretStorage, storage } from './nativeStorage';
+import { NativeVideoView } from './NativeVideoView';
+import { nativeWebRtc } from './nativeWebRtc';
+
+function describeDevice(): Platform['device'] {
+  if (OperatingSystem.OS === 'android') {
+    const { Brand, Model } = OperatingSystem.constants;
+    return { platform: 'android', deviceName: `${Brand} ${Model}`.slice(0, 60) };
+  }
+  const isPad = OperatingSystem.OS === 'ios' && OperatingSystem.isPad;
+  return { platform: 'ios', deviceName: isPad ? 'iPad' : 'iPhone' };
+}
+
+export function createNativePlatform(serverUrl: string): Platform {
+  return {
+    serverUrl,
+    device: describeDevice(),
+    locale: Intl.DateTimeFormat().resolvedOptions().locale,
+    openSocket: createSocketIoOpener(serverUrl),
+    secretStorage,
+    storage,
+    network: createNativeNetwork(),
+    webRtc: nativeWebRtc,
+    callAudio: createNativeCallAudio(),
+    keepScreenOn() {
+      InCallManager.setKeepScreenOn(true);
+      return () => InCallManager.setKeepScreenOn(false);
+    },
+    openSystemSettings: () => Linking.openSettings(),
+    biometrics: nativeBiometrics,
+  };
+}
+
+export const nativeViews: PlatformViews = { VideoView: NativeVideoView };

@@ -1,0 +1,16 @@
+import * as contract from '@menkou/contract';
+import type { HttpClient } from '../../data/httpClient';
+import { createService } from './service';
+
+/** One service for each feature, typed by its endpoints in the contract. */
+export function createServices(client: HttpClient) {
+  return {
+    account: createService(client, contract.accountEndpoints),
+    calls: createService(client, contract.callEndpoints),
+    directory: createService(client, contract.directoryEndpoints),
+    doors: createService(client, contract.doorEndpoints),
+    inbox: createService(client, contract.inboxEndpoints),
+  };
+}
+
+export type Services = ReturnType<typeof createServices>;

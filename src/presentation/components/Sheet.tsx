@@ -1,0 +1,89 @@
+import { useContext, type ReactNode } from 'react';
+import { KeyboardAvoidingView, Modal, Pressable, ScrollView, StyleSheet, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { corner, space } from '../constants/theme';
+import { useIsWide } from '../hooks/useIsWide';
+import { IsCoveredContext, useFormatter, usePalette } from '../providers/contexts';
+import { IconButton } from './IconButton';
+import { Column, Row } from './Stack';
+import { Text } from './Text';
+
+interface SheetProps {
+  title: string;
+  onClose(): void;
+  /** The content is a list that scrolls itself, in a sheet of fixed height. */
+  hasList?: boolean;
+  children: ReactNode;
+}
+
+/** A bottom sheet on a phone, and a centred dialog on a wide screen. */
+export function Sheet({ title, onClose, hasList, children }: SheetProps) {
+  const { t } = useFormatter();
+  const palette = usePalette();
+  const insets = useSafeAreaInsets();
+  const isWide = useIsWide();
+  // A Modal draws above everything, so it has to hide for the call screen and the lock.
+  const isCovered = useContext(IsCoveredContext);
+  return (
+    <Modal
+      aria-label={title}
+      visible={!isCovered}
+      transparent
+      statusBarTranslucent
+      onRequestClose={onClose}
+      supportedOrientations={['portrait', 'landscape']}
+    >
+      <KeyboardAvoidingView
+        behavior="padding"
+        style={[
+          styles.layer,
+          isWide && styles.wideLayer,
+          { backgroundColor: palette.scrim, paddingTop: insets.top + space.lg },
+        ]}
+      >
+        <Pressable aria-hidden tabIndex={-1} onPress={onClose} style={StyleSheet.absoluteFill} />
+        <View
+          style={[
+            styles.sheet,
+            isWide && styles.wideSheet,
+            hasList && styles.listSheet,
+            { backgroundColor: palette.card, paddingBottom: insets.bottom },
+          ]}
+        >
+          <Row style={styles.header}>
+            <Column fills>
+              <Text variant="heading" role="heading">
+                {title}
+              </Text>
+            </Column>
+            <IconButton icon="close" label={t('common.close')} onPress={onClose} />
+          </Row>
+          {hasList ? (
+            children
+          ) : (
+            <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={styles.content}>
+              {children}
+            </ScrollView>
+          )}
+        </View>
+      </KeyboardAvoidingView>
+    </Modal>
+  );
+}
+
+const styles = StyleSheet.create({
+  layer: { flex: 1, justifyContent: 'flex-end', alignItems: 'center' },
+  wideLayer: { justifyContent: 'center' },
+  sheet: {
+    width: '100%',
+    maxWidth: 520,
+    flexShrink: 1,
+    overflow: 'hidden',
+    borderTopLeftRadius: corner.sheet,
+    borderTopRightRadius: corner.sheet,
+  },
+  wideSheet: { borderRadius: corner.sheet, marginBottom: space.lg },
+  listSheet: { height: 620 },
+  header: { paddingLeft: space.lg, paddingRight: space.sm, paddingTop: space.sm },
+  content: { padding: space.lg, paddingTop: space.sm, gap: space.md },
+});

@@ -1,0 +1,23 @@
+import { createNativeStackNavigator } from '@react-navigation/native-stack';
+import type { ElementType } from 'react';
+import type { TabRootName } from './screenParams';
+import { SCREENS } from './screens';
+
+const Stack = createNativeStackNavigator();
+
+interface TabStackProps {
+  root: TabRootName;
+}
+
+/** Every tab can push every screen, so that a link never has to leave its tab. */
+export function TabStack({ root }: TabStackProps) {
+  return (
+    <Stack.Navigator initialRouteName={root} screenOptions={{ headerShown: false }}>
+      {Object.entries<ElementType>(SCREENS).map(([name, ScreenComponent]) => (
+        <Stack.Screen key={name} name={name}>
+          {({ route }) => <ScreenComponent {...route.params} />}
+        </Stack.Screen>
+      ))}
+    </Stack.Navigator>
+  );
+}

@@ -1,0 +1,9 @@
+import type { Party } from '@menkou/contract';
+import type { IconName } from '../../components/Icon';
+
+export const PARTY_ICONS: Record<Party['kind'], IconName> = {
+  home: 'home',
+  guard: 'support-agent',
+  committee: 'groups',
+  station: 'doorbell',
+};

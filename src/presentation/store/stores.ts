@@ -1,0 +1,17 @@
+import type { Session } from '../../runtime/session';
+import { createAccountStore } from './account.store';
+import { createDoorsStore } from './doors.store';
+import { createInboxStore } from './inbox.store';
+import { createIntercomStore } from './intercom.store';
+
+/** Each feature's resources (zustand stores of server data) and actions, for one session. */
+export function createStores(session: Session) {
+  return {
+    account: createAccountStore(session),
+    doors: createDoorsStore(session),
+    inbox: createInboxStore(session),
+    intercom: createIntercomStore(session),
+  };
+}
+
+export type Stores = ReturnType<typeof createStores>;

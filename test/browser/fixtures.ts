@@ -1,0 +1,87 @@
+import { test as base, expect } from '@playwright/test';
+import { findFreeUdpPort, LOOPBACK } from '../../dev/loopback';
+import { startSampleServer } from '../../dev/sample/sampleServer';
+import { createWebApp } from '../../server/src/http/webApp';
+import {
+  createWebRtcMediaServer,
+  stopWebRtcThreads,
+} from '../../server/src/media/webRtcMediaServer';
+import { createTemporaryDirectory, removeDirectory } from '../support/temporaryDirectory';
+import { createAppPage } from './appPage';
+
+export { expect };
+
+/** Chromium logs every refused or failed request; those are not faults in the app. */
+const NETWORK_LOG_PATTERN = /Failed to load resource|WebSocket connection to/;
+
+export const test = base.extend({
+  webRtcThreads: [
+    async ({}, provide) => {
+      await provide();
+      stopWebRtcThreads();
+    },
+    { scope: 'worker', auto: true },
+  ],
+
+  server: async ({}, provide) => {
+    const dataDirectory = createTemporaryDirectory();
+    const media = createWebRtcMediaServer({ host: LOOPBACK, port: await findFreeUdpPort() });
+    const server = await startSampleServer({
+      dataDirectory,
+      media,
+      webApp: createWebApp('dist/web'),
+    });
+    await provide(server);
+    await server.stop();
+    removeDirectory(dataDirectory);
+  },
+
+  /** Opens the app as a sample login, `panel` or `signedOut`, and waits for its socket. */
+  openApp: async ({ browser, server }, provide) => {
+    const pages = [];
+    const consoleErrors = [];
+    await provide(async (login, options) => {
+      const device =
+        login === 'signedOut'
+          ? null
+          : await (login === 'panel' ? server.pairPanel() : server.signIn(login));
+      const page = await createAppPage(browser, server.url, device?.initialTokens, options);
+      pages.push(page);
+      page.on('pageerror', error => consoleErrors.push(error.stack));
+      page.on('console', message => {
+        if (message.type() === 'error' && !NETWORK_LOG_PATTERN.test(message.text())) {
+          consoleErrors.push(message.text());
+        }
+      });
+      await page.goto('/app/');
+      if (device) {
+        const { deviceId } = await device.api.getIdentity({});
+        await expect
+          .poll(() => server.getContext().connections.isDeviceConnected(deviceId))
+          .toBe(true);
+      }
+      return page;
+    });
+    await Promise.all(pages.map(page => page.context().close()));
+    expect(consoleErrors).toEqual([]);
+  },
+});
+
+export const getButton = (page, name) =>
+  page.getByRole('button', { name, exact: typeof name === 'string' });
+
+export const getText = (page, text) =>
+  page.getByText(text, { exact: typeof text === 'string' }).filter({ visible: true });
+
+export const getInput = (page, name) =>
+  page.getByRole('textbox', { name, exact: typeof name === 'string' });
+
+export const openTab = (page, name) => page.getByRole('tab', { name }).click();
+
+export const confirmDialog = (page, name) => getButton(page.getByRole('dialog'), name).click();
+
+export async function pressButtons(page, ...names) {
+  for (const name of names) {
+    await getButton(page, name).click();
+  }
+}

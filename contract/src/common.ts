@@ -65,3 +65,14 @@ export const createPageSchema = <Item extends z.ZodType>(item: Item) =>
 
 export const createListSchema = <Item extends z.ZodType>(item: Item) =>
   z.object({ items: z.array(item) });
+
+/** The output of an endpoint that replies with a file instead of JSON. */
+export const fileSchema = z.object({
+  name: z.string(),
+  mediaType: z.string(),
+  bytes: z.custom<Uint8Array>(),
+});
+
+export type FileReply = z.infer<typeof fileSchema>;
+
+export const MAX_UPLOAD_BYTES = 5 * 1024 * 1024;

@@ -15,7 +15,15 @@ export const MEMBERS_AND_PANELS = [...MEMBERS, 'panel'] as const;
 
 /** A group of records. The server publishes a topic when one of its records changes. */
 export type Topic =
-  'session' | 'devices' | 'households' | 'calls' | 'stations' | 'doorEvents' | 'inbox';
+  | 'session'
+  | 'devices'
+  | 'households'
+  | 'calls'
+  | 'stations'
+  | 'doorEvents'
+  | 'inbox'
+  | 'members'
+  | 'audit';
 
 export interface Endpoint {
   method: 'GET' | 'POST' | 'PUT' | 'PATCH' | 'DELETE';

@@ -1,8 +1,12 @@
+import { auditEndpoints } from './audit';
 import { callEndpoints } from './calls';
 import { doorEndpoints } from './doors';
 import { directoryEndpoints } from './homes';
+import { householdEndpoints, membershipEndpoints } from './households';
+import { importEndpoints } from './imports';
 import { inboxEndpoints } from './inbox';
 import { accountEndpoints, authEndpoints, pairingEndpoints } from './sessions';
+import { stationEndpoints } from './stations';
 
 /** Every REST endpoint, by name. The server must have a handler for each. */
 export const endpoints = {
@@ -13,4 +17,9 @@ export const endpoints = {
   ...callEndpoints,
   ...doorEndpoints,
   ...inboxEndpoints,
+  ...householdEndpoints,
+  ...membershipEndpoints,
+  ...auditEndpoints,
+  ...stationEndpoints,
+  ...importEndpoints,
 };

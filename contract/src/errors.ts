@@ -31,6 +31,24 @@ export const ERRORS = {
   unlockExpired: [403, 'The unlock request arrived too late — try again'],
   relayNotSet: [403, 'This door has no lock relay — contact your community office'],
   relayFailed: [502, 'The lock did not confirm that it opened'],
+
+  householdFull: [403, 'Household full (8)'],
+  homeExists: [403, 'That home already exists'],
+  homeInUse: [403, 'A home with members or history cannot be deleted'],
+  alreadyMember: [403, 'That number is already registered here'],
+  phoneInOtherCommunity: [403, 'That number is registered with another community'],
+  memberInactive: [403, 'Reactivate this member before moving them'],
+  guardWithHome: [403, 'A guard has no home — add the same number to the home as a resident'],
+  lastAdmin: [403, 'The last admin cannot be removed'],
+  voterNotMember: [403, 'The voter must be an active member of this home'],
+  relayNotAllowed: [403, 'The server’s operator has not allowed this relay address'],
+  fileTooLarge: [413, 'The file is larger than 5 MB'],
+  tooManyRows: [413, 'The spreadsheet is too large: the limit is 20,000 rows'],
+  unreadableFile: [400, 'The file cannot be read — save it as .xlsx or CSV, with no password'],
+  emptyFile: [400, 'The file has no rows below its header'],
+  unclosedQuote: [400, 'A quotation mark in the file is not closed'],
+  importUnresolved: [400, 'Choose the sheet and columns first'],
+  importFaulty: [400, 'Nothing was imported, because some rows are faulty'],
 } as const satisfies Record<string, readonly [number, string]>;
 
 export type ErrorCode = keyof typeof ERRORS;
@@ -42,6 +60,8 @@ export const FIELD_ERROR_CODES = [
   'outOfRange',
   'invalidPhone',
   'invalidEmail',
+  'invalidFloor',
+  'invalidCoordinates',
 ] as const;
 
 export type FieldErrorCode = (typeof FIELD_ERROR_CODES)[number];
@@ -50,6 +70,8 @@ export interface ErrorDetails {
   /** Field path → field error code. */
   fields?: Record<string, string>;
   retryAfterSeconds?: number;
+  /** The faulty rows of an uploaded spreadsheet. */
+  rowNumbers?: number[];
 }
 
 export interface ErrorBody extends ErrorDetails {

@@ -133,6 +133,13 @@ export const accountEndpoints = {
     output: identitySchema,
     topics: ['session'],
   },
+  switchMembership: {
+    method: 'PUT',
+    path: '/session/member',
+    access: MEMBERS,
+    input: z.object({ memberId: idSchema }),
+    output: noOutputSchema,
+  },
   listDevices: {
     method: 'GET',
     path: '/devices',

@@ -59,3 +59,12 @@ export function parseDay(day: string): Dayjs {
 export function addDays(day: string, dayCount: number): string {
   return parseDay(day).add(dayCount, 'day').format('YYYY-MM-DD');
 }
+
+export function isTimeZone(timeZone: string): boolean {
+  try {
+    getFormatter(timeZone);
+    return true;
+  } catch {
+    return false;
+  }
+}

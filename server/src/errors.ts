@@ -1,6 +1,7 @@
 import { ApiError, getFieldErrorCode } from '@menkou/contract';
 import type { Logger } from 'pino';
 import type { z } from 'zod';
+import { findApiError } from './db/sqliteErrors';
 
 /** Validates `value` and throws `invalidInput` with an error code for each faulty field. */
 export function parseInput<Schema extends z.ZodType>(
@@ -17,17 +18,11 @@ export function parseInput<Schema extends z.ZodType>(
   throw new ApiError('invalidInput', { fields });
 }
 
-/** Reads `error.code` without `instanceof`, which fails for errors made by native modules. */
-export function getSystemErrorCode(error: unknown): string {
-  return typeof error === 'object' && error !== null && 'code' in error ? String(error.code) : '';
-}
-
-/** Converts anything thrown into the error that a client may see, and logs unexpected ones. */
+/** Converts anything thrown into the error that a client may see, and logs server faults. */
 export function toApiError(error: unknown, logger: Logger): ApiError {
-  if (error instanceof ApiError) {
-    return error;
+  const apiError = findApiError(error) ?? new ApiError('internal');
+  if (apiError.code === 'internal' || apiError.code === 'storageFull') {
+    logger.error({ err: error }, 'Request failed');
   }
-  logger.error({ err: error }, 'Unexpected error');
-  const isStorageError = /^SQLITE_(FULL|IOERR)/.test(getSystemErrorCode(error));
-  return new ApiError(isStorageError ? 'storageFull' : 'internal');
+  return apiError;
 }

@@ -9,6 +9,7 @@ import { createApiRouter } from './http/apiRouter';
 import { createHttpApp } from './http/httpApp';
 import type { MediaServer } from './media/media';
 import { attachSocketServer } from './realtime/socketServer';
+import { runWithSettings } from './settings';
 
 const SHUTDOWN_TIMEOUT_MS = 5000;
 
@@ -29,13 +30,15 @@ export interface RunningServer {
 }
 
 export async function startServer(parts: ServerParts): Promise<RunningServer> {
-  const context = createContext(parts);
+  const context = await runWithSettings('DATA_DIR', () => createContext(parts));
   const application = createApplication(context, parts.media);
   const authenticator = createAuthenticator(context);
   const apiRouter = createApiRouter(context, authenticator, application.routes);
   const httpServer = createServer(createHttpApp(context, { ...parts, apiRouter }));
   const socketServer = attachSocketServer(context, httpServer, { ...application, authenticator });
-  await once(httpServer.listen(parts.port, parts.host), 'listening');
+  await runWithSettings('HOST or PORT', () =>
+    once(httpServer.listen(parts.port, parts.host), 'listening'),
+  );
 
   async function stop(): Promise<void> {
     const timeout = setTimeout(() => httpServer.closeAllConnections(), SHUTDOWN_TIMEOUT_MS);

@@ -11,7 +11,7 @@ export const DATABASE_FILE_NAME = 'menkou.sqlite';
 export class Database {
   readonly connection: Sqlite.Database;
   private readonly queries = new Map<string, Query>();
-  private commitCallbacks: (() => void)[] = [];
+  private commitCallbacks = new Map<unknown, () => void>();
 
   constructor(dataDirectory: string, migrationsDirectory = MIGRATIONS_DIRECTORY) {
     mkdirSync(dataDirectory, { recursive: true, mode: 0o700 });
@@ -70,17 +70,34 @@ export class Database {
     if (this.connection.inTransaction) {
       return action();
     }
-    const callbacks: (() => void)[] = [];
+    const callbacks = new Map<unknown, () => void>();
     this.commitCallbacks = callbacks;
     const result = this.connection.transaction(action).immediate();
     callbacks.forEach(callback => callback());
     return result;
   }
 
-  /** Defers `callback` until the current transaction commits. A rollback discards it. */
-  runAfterCommit(callback: () => void): void {
+  /** Runs `action` and undoes all of its writes. */
+  runAndRollBack<Result>(action: () => Result): Result {
+    this.connection.exec('BEGIN IMMEDIATE');
+    try {
+      return action();
+    } finally {
+      this.commitCallbacks = new Map();
+      // SQLite has already rolled back after some errors, such as a full disk.
+      if (this.connection.inTransaction) {
+        this.connection.exec('ROLLBACK');
+      }
+    }
+  }
+
+  /**
+   * Defers `callback` until the current transaction commits. A rollback discards it.
+   * Of several callbacks with the same `key`, one runs.
+   */
+  runAfterCommit(callback: () => void, key: unknown = callback): void {
     if (this.connection.inTransaction) {
-      this.commitCallbacks.push(callback);
+      this.commitCallbacks.set(key, callback);
     } else {
       callback();
     }

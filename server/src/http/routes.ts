@@ -3,6 +3,10 @@ import type { ActorFor } from '../actor';
 
 export interface RequestDetails {
   clientAddress: string;
+  /** The uploaded file. Empty unless the endpoint has `maxUploadBytes`. */
+  file: Buffer;
+  /** For a handler that has waited: throws if the actor has lost access meanwhile. */
+  assertStillAuthorized(): void;
 }
 
 type Handler<E extends Endpoint, Result> = (

@@ -28,6 +28,18 @@ export interface MediaSettings {
   publicAddress?: string;
 }
 
+const openChannels = new Set<Track | DataChannel>();
+
+/**
+ * node-datachannel frees a track's or channel's native state only in its onClosed callback.
+ * One that is garbage-collected before then leaks, and crashes the process at shutdown.
+ */
+function retainUntilClosed<Channel extends Track | DataChannel>(channel: Channel): Channel {
+  openChannels.add(channel);
+  channel.onClosed(() => openChannels.delete(channel));
+  return channel;
+}
+
 function sendPacket(
   track: Track | null,
   packet: Buffer,
@@ -81,7 +93,7 @@ export class WebRtcLeg implements Leg {
       this.addAudioTrack();
     } else if (options.video === 'none') {
       // An offer needs one section. This one lets a voice call connect while it rings.
-      this.dataChannel = this.peer.createDataChannel('ring');
+      this.dataChannel = retainUntilClosed(this.peer.createDataChannel('ring'));
     }
     this.offer = { id, sdp: this.createOfferSdp(), hasAudio: options.hasAudio, audioSdp: null };
     this.monitorTimer = setInterval(() => this.monitorConnection(), SECOND_MS);
@@ -145,7 +157,7 @@ export class WebRtcLeg implements Leg {
     const audio = new Audio('audio', 'SendRecv');
     audio.addOpusCodec(OPUS_STREAM.payloadType, OPUS_PARAMETERS);
     audio.addSSRC(OPUS_STREAM.ssrc, 'menkou', 'audio', 'audio');
-    this.audioTrack = this.peer.addTrack(audio);
+    this.audioTrack = retainUntilClosed(this.peer.addTrack(audio));
     this.receiveMedia(this.audioTrack, this.options.onAudio);
   }
 
@@ -154,12 +166,12 @@ export class WebRtcLeg implements Leg {
     const video = new Video('video', isFromDevice ? 'RecvOnly' : 'SendOnly');
     video.addVP8Codec(VP8_STREAM.payloadType);
     if (isFromDevice) {
-      this.videoTrack = this.peer.addTrack(video);
+      this.videoTrack = retainUntilClosed(this.peer.addTrack(video));
       this.receiveMedia(this.videoTrack, this.options.onVideo);
       return;
     }
     video.addSSRC(VP8_STREAM.ssrc, 'menkou', 'video', 'video');
-    this.videoTrack = this.peer.addTrack(video);
+    this.videoTrack = retainUntilClosed(this.peer.addTrack(video));
     this.videoTrack.setMediaHandler(new RtcpNackResponder());
     this.videoTrack.onOpen(this.options.onKeyframeRequest);
     this.videoTrack.onMessage(packet => {

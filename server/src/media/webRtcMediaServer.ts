@@ -5,7 +5,6 @@ import { WebRtcLeg, type MediaSettings } from './webRtcLeg';
 export function createWebRtcMediaServer(settings: MediaSettings): MediaServer {
   // Holds the UDP port between calls, and fails at start-up if it is taken.
   const listener = new IceUdpMuxListener(settings.port, settings.host);
-  listener.onUnhandledStunRequest(() => {});
   return {
     createLeg: options => new WebRtcLeg(settings, options),
     close: () => listener.stop(),

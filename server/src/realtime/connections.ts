@@ -112,7 +112,12 @@ export class Connections {
 
   /** Tells each audience to refetch `topic`. The event carries no record data. */
   publish(topic: Topic, ...audiences: Audience[]): void {
-    audiences.forEach(audience => this.emit(audience, 'topicChanged', { topic }));
+    for (const audience of audiences) {
+      this.db.runAfterCommit(
+        () => this.emit(audience, 'topicChanged', { topic }),
+        `${topic}:${audience.type}:${audience.id}`,
+      );
+    }
   }
 
   /** Publishes `topic` to the staff and, when there is one, to the home. */

@@ -65,7 +65,7 @@ CREATE INDEX members_by_occupancy ON members (occupancy_id);
 CREATE INDEX members_by_community ON members (community_id, seq);
 CREATE INDEX members_by_role ON members (community_id, role);
 CREATE UNIQUE INDEX members_once_per_home
-  ON members (phone, coalesce(household_id, '')) WHERE active = 1;
+  ON members (phone, coalesce(household_id, role)) WHERE active = 1;
 
 CREATE TABLE door_stations (
   id TEXT PRIMARY KEY,

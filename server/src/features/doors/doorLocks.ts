@@ -3,6 +3,7 @@ import type { MemberActor } from '../../actor';
 import type { Context } from '../../context';
 import { setUnlockOutcome } from './doorEvents.repository';
 import { recordDoorEvent, type DoorEventScope } from './doorEvents.service';
+import { assertRelayAllowed } from './relayOrigins';
 import { getStation } from './stations.repository';
 
 /** A second request from the same member within this time of a success is a double tap. */
@@ -52,6 +53,7 @@ export function createDoorLocks(context: Context) {
     if (!relay) {
       throw new ApiError('relayNotSet');
     }
+    assertRelayAllowed(db, scope.communityId, relay);
     const eventId = recordDoorEvent(context, scope, 'unlock', actor);
     const attempt = { result: pulseRelay(relay, eventId, scope), sharedUntilMs: Infinity };
     latestAttempts.set(attemptKey, attempt);

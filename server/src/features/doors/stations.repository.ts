@@ -52,3 +52,15 @@ export function consumePairingCode(db: Database, codeHash: string, now: string) 
     { codeHash, now },
   );
 }
+
+export function updateStation(db: Database, station: StationRow): void {
+  db.run(
+    'UPDATE door_stations SET label = @label, has_video = @hasVideo, relay = @relay WHERE id = @id',
+    station,
+  );
+}
+
+/** The row stays for the door's history. */
+export function markStationRemoved(db: Database, id: string, now: string): void {
+  db.run('UPDATE door_stations SET removed_at = @now, relay = NULL WHERE id = @id', { id, now });
+}

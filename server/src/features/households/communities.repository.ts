@@ -26,3 +26,25 @@ export function listBuildings(db: Database, communityId: string): Directory['bui
     { communityId },
   );
 }
+
+export function listCommunities(db: Database): { id: string; name: string }[] {
+  return db.selectAll('SELECT id, name FROM communities ORDER BY rowid');
+}
+
+export function updateCommunity(
+  db: Database,
+  { coordinates, ...community }: Community,
+  buildings: Directory['buildings'],
+): void {
+  db.run(
+    `UPDATE communities SET name = @name, timezone = @timezone, office_phone = @officePhone,
+                            lat = @lat, lng = @lng WHERE id = @id`,
+    { ...community, lat: coordinates?.lat, lng: coordinates?.lng },
+  );
+  for (const building of buildings) {
+    db.run(
+      'REPLACE INTO buildings (community_id, name, street_number) VALUES (@id, @name, @streetNumber)',
+      { ...building, id: community.id },
+    );
+  }
+}

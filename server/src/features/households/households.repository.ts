@@ -8,11 +8,13 @@ export interface HouseholdRow {
   home: Home;
   occupancyId: string;
   voterMemberId: string | null;
+  isEmptied: boolean;
 }
 
 const SELECT_HOUSEHOLDS = `
   SELECT id, community_id AS communityId, home_json AS "home:json",
-         occupancy_id AS occupancyId, voter_member_id AS voterMemberId
+         occupancy_id AS occupancyId, voter_member_id AS voterMemberId,
+         is_emptied AS "isEmptied:boolean"
   FROM households WHERE community_id = @communityId`;
 
 export const ADDRESS_ORDER = 'building, floor, length(unit), unit';
@@ -63,4 +65,37 @@ export function insertHousehold(
   );
   insertOccupancy(db, { ...ids, now });
   return ids.id;
+}
+
+export function listHouseholds(db: Database, communityId: string): HouseholdRow[] {
+  return db.selectAll(`${SELECT_HOUSEHOLDS} ORDER BY ${ADDRESS_ORDER}`, { communityId });
+}
+
+/** Gives the home a new occupancy, so that none of its private records carry over. */
+export function startOccupancy(db: Database, id: string, now: string): string {
+  const occupancyId = randomUUID();
+  insertOccupancy(db, { occupancyId, id, now });
+  db.run('UPDATE households SET occupancy_id = @occupancyId WHERE id = @id', { id, occupancyId });
+  return occupancyId;
+}
+
+export function markHouseholdOccupied(db: Database, id: string): void {
+  db.run('UPDATE households SET is_emptied = 0 WHERE id = @id', { id });
+}
+
+export function updateAddress(db: Database, home: Home): void {
+  db.run(
+    'UPDATE households SET building = @building, floor = @floor, unit = @unit WHERE id = @id',
+    home,
+  );
+}
+
+export function updateVoter(db: Database, id: string, memberId: string | null): void {
+  db.run('UPDATE households SET voter_member_id = @memberId WHERE id = @id', { id, memberId });
+}
+
+/** Violates a foreign key if the home has an active member or any history. */
+export function deleteHousehold(db: Database, id: string): void {
+  db.run('DELETE FROM members WHERE household_id = @id AND active = 0', { id });
+  db.run('DELETE FROM households WHERE id = @id', { id });
 }

@@ -61,3 +61,47 @@ export function insertMember(db: Database, member: Omit<MemberRow, 'id'>, now: s
 export function markMemberSignedIn(db: Database, id: string): void {
   db.run('UPDATE members SET has_signed_in = 1 WHERE id = @id', { id });
 }
+
+export function getMemberRow(db: Database, communityId: string, id: string): MemberRow {
+  return db.selectOne(`${SELECT_MEMBERS} WHERE id = @id AND community_id = @communityId`, {
+    communityId,
+    id,
+  });
+}
+
+export function listOccupants(db: Database, householdId: string): MemberRow[] {
+  return db.selectAll(
+    `${SELECT_MEMBERS} WHERE household_id = @householdId AND active = 1 ORDER BY seq`,
+    { householdId },
+  );
+}
+
+export function updateMemberRow(db: Database, member: MemberRow): void {
+  db.run(
+    `UPDATE members SET household_id = @householdId, occupancy_id = @occupancyId, phone = @phone,
+                        email = @email, display_name = @displayName, role = @role, active = @active
+     WHERE id = @id`,
+    member,
+  );
+}
+
+export function wasNumberRemoved(db: Database, communityId: string, phone: string): boolean {
+  return (
+    db.selectCount(
+      'SELECT count(*) AS count FROM former_memberships WHERE community_id = @communityId AND phone = @phone',
+      { communityId, phone },
+    ) > 0
+  );
+}
+
+/** The home's active member with this number, or else its latest inactive one. */
+export function findMemberOfHome(
+  db: Database,
+  householdId: string,
+  phone: string,
+): MemberRow | undefined {
+  return db.selectFirst(
+    `${SELECT_MEMBERS} WHERE household_id = @householdId AND phone = @phone ORDER BY active DESC, seq DESC`,
+    { householdId, phone },
+  );
+}

@@ -79,8 +79,22 @@ export function listDeviceIds(db: Database, owner: DeviceOwner): string[] {
   return rows.map(row => row.id);
 }
 
-export function deleteDevice(db: Database, id: string): { memberId: string | null } | undefined {
-  return db.selectFirst('DELETE FROM devices WHERE id = @id RETURNING member_id AS memberId', {
-    id,
-  });
+export function findDeviceMember(db: Database, deviceId: string) {
+  return db.selectFirst<{ id: string; communityId: string }>(
+    `SELECT m.id, m.community_id AS communityId
+     FROM devices d JOIN members m ON m.id = d.member_id WHERE d.id = @deviceId`,
+    { deviceId },
+  );
+}
+
+export function deleteDevice(db: Database, id: string): void {
+  db.run('DELETE FROM devices WHERE id = @id', { id });
+}
+
+export function deleteAllDevices(db: Database): number {
+  return db.run('DELETE FROM devices');
+}
+
+export function updateDeviceMember(db: Database, id: string, memberId: string): void {
+  db.run('UPDATE devices SET member_id = @memberId WHERE id = @id', { id, memberId });
 }

@@ -36,6 +36,7 @@ export function createAuthRoutes(context: Context): Routes<typeof authEndpoints>
 export function createAccountRoutes(context: Context): Routes<typeof accountEndpoints> {
   return {
     getIdentity: (_input, actor) => sessions.getIdentity(context, actor),
+    switchMembership: ({ memberId }, actor) => sessions.switchMembership(context, actor, memberId),
     listDevices: (_input, actor) => ({ items: listDevices(context.db, actor.memberId) }),
     signOutDevice({ id }, actor) {
       if (!listDevices(context.db, actor.memberId).some(device => device.id === id)) {

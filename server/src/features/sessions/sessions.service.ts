@@ -5,7 +5,7 @@ import {
   type Identity,
   type SessionTokens,
 } from '@menkou/contract';
-import type { Actor } from '../../actor';
+import type { Actor, MemberActor } from '../../actor';
 import { getTimestamp } from '../../clock';
 import type { Context } from '../../context';
 import { hashSecret } from '../../secrets';
@@ -29,7 +29,7 @@ export function createSession(
   owner: devices.DeviceOwner,
   { deviceName, platform }: DeviceDescription,
 ): NewSession {
-  const { db, clock, connections } = context;
+  const { db, clock } = context;
   const refreshToken = randomBytes(32).toString('base64url');
   const refreshHash = hashRefreshToken(context, refreshToken);
   const deviceId = devices.insertDevice(
@@ -43,8 +43,8 @@ export function createSession(
     for (const device of devices.listDevices(db, owner.memberId).slice(MAX_DEVICES_PER_NUMBER)) {
       endSession(context, device.id);
     }
-    connections.publish('devices', { type: 'member', id: owner.memberId });
   }
+  publishDeviceChange(context, deviceId);
   return { deviceId, refreshToken };
 }
 
@@ -77,12 +77,19 @@ export function rotateRefreshToken(context: Context, presentedToken: string): Ne
   return { deviceId: device.id, refreshToken };
 }
 
-export function endSession({ db, connections }: Context, deviceId: string): void {
-  const memberId = devices.deleteDevice(db, deviceId)?.memberId;
-  connections.disconnect({ type: 'device', id: deviceId });
-  if (memberId) {
-    connections.publish('devices', { type: 'member', id: memberId });
+function publishDeviceChange({ db, connections }: Context, deviceId: string): void {
+  const owner = devices.findDeviceMember(db, deviceId);
+  if (owner) {
+    connections.publish('devices', { type: 'member', id: owner.id });
+    // Staff see which homes have nobody on the app.
+    connections.publish('households', { type: 'staff', id: owner.communityId });
   }
+}
+
+export function endSession(context: Context, deviceId: string): void {
+  publishDeviceChange(context, deviceId);
+  devices.deleteDevice(context.db, deviceId);
+  context.connections.disconnect({ type: 'device', id: deviceId });
 }
 
 export function endSessionsOf(context: Context, owner: devices.DeviceOwner): void {
@@ -108,4 +115,19 @@ export function getIdentity({ db }: Context, actor: Actor): Identity {
     otherMemberships: memberships.filter(({ id }) => id !== actor.memberId),
     station: actor.role === 'panel' ? devices.getDeviceStation(db, actor.deviceId) : null,
   };
+}
+
+/** Makes the device act as another membership of the same number. */
+export function switchMembership(
+  { db, connections }: Context,
+  actor: MemberActor,
+  memberId: string,
+): void {
+  if (!listMemberships(db, actor.memberId).some(({ id }) => id === memberId)) {
+    throw new ApiError('notFound');
+  }
+  devices.updateDeviceMember(db, actor.deviceId, memberId);
+  markMemberSignedIn(db, memberId);
+  connections.disconnect({ type: 'device', id: actor.deviceId });
+  connections.publish('households', { type: 'staff', id: actor.communityId });
 }

@@ -1,0 +1,40 @@
+import { normalizeText, type ImportColumn } from '@menkou/contract';
+
+export const HEADER_SEARCH_ROW_COUNT = 30;
+
+/** The first name of each column is the one that templates use. */
+export const HEADER_NAMES: Record<ImportColumn, string[]> = {
+  building: ['棟別', '棟', 'building'],
+  floor: ['樓層', '樓', 'floor'],
+  unit: ['戶號', '戶別', '門牌', '房號', 'unit'],
+  name: ['姓名', '住戶姓名', 'name'],
+  phone: ['手機', '手機號碼', '電話', '行動電話', 'phone', 'mobile'],
+  email: ['電子郵件', '信箱', '電子信箱', 'email'],
+  voter: ['投票人', '投票代表', 'voter'],
+};
+
+/** Ignores case, spacing, punctuation and a note in brackets: `Due_Date (YYYY/MM/DD)*`. */
+function normalizeHeader(text: string): string {
+  return normalizeText(text.slice(0, 100)).replace(/\([^)]*\)|\[[^\]]*\]|[\s_*:.#-]/g, '');
+}
+
+const COLUMNS_BY_HEADER = new Map(
+  Object.entries(HEADER_NAMES).flatMap(([column, names]) =>
+    names.map(name => [normalizeHeader(name), column]),
+  ),
+);
+
+export function listHeaderIndexes(headers: string[], column: ImportColumn): number[] {
+  return headers.flatMap((header, index) =>
+    COLUMNS_BY_HEADER.get(normalizeHeader(header)) === column ? [index] : [],
+  );
+}
+
+/** Ranks a row as the header: by known names first, then by the number of filled cells. */
+export function scoreHeaderRow(row: string[]): number {
+  const filledCells = row.slice(0, 200).filter(cell => cell.trim());
+  const knownCount = filledCells.filter(cell =>
+    COLUMNS_BY_HEADER.has(normalizeHeader(cell)),
+  ).length;
+  return knownCount * 1000 + filledCells.length;
+}

@@ -3,7 +3,7 @@ const reactNativeConfig = require('@react-native/eslint-config/flat');
 const MISSING_IN_HERMES = 'Hermes lacks this or implements only part of it.';
 
 module.exports = [
-  { ignores: ['android', 'ios', 'dist', '.data', 'screenshots', 'test-results'] },
+  { ignores: ['android', 'ios', 'server/dist', '.data', 'screenshots', 'test-results'] },
   ...reactNativeConfig,
   {
     rules: { 'react/react-in-jsx-scope': 'off', curly: 'error' },

@@ -19,7 +19,7 @@ module.exports = {
       testMatch: ['<rootDir>/{contract,server,src,test}/**/*.test.ts'],
       transform: nodeTransform,
       // These packages ship only ES modules.
-      transformIgnorePatterns: ['node_modules/(?!(jose|digest-fetch)/)'],
+      transformIgnorePatterns: ['node_modules/(?!(jose|digest-fetch|iconv-lite)/)'],
     },
   ],
 };

@@ -10,7 +10,7 @@ export default defineConfig(({ mode }) => ({
   resolve: { extensions, alias: [{ find: /^react-native$/, replacement: 'react-native-web' }] },
   optimizeDeps: { rolldownOptions: { resolve: { extensions } } },
   build: {
-    outDir: '../dist/web',
+    outDir: '../server/dist/web',
     emptyOutDir: true,
     chunkSizeWarningLimit: 2000,
     // Libraries mark files 'use client', which means nothing outside server rendering.

@@ -12,6 +12,7 @@ import {
 import { createHttpClient } from '../src/data/httpClient';
 import { createSocketIoOpener } from '../src/data/socketIo';
 import { createTokenManager } from '../src/data/tokenManager';
+import type { PickedFile } from '../src/domain/files';
 import type { RealtimeSocket } from '../src/domain/socket';
 import { createService } from '../src/infrastructure/services/service';
 import { createMemorySecretStorage } from './standIns/memoryStorage';
@@ -105,4 +106,9 @@ export class ApiDevice {
       });
     });
   }
+}
+
+export function createUpload(content: string | Uint8Array): PickedFile {
+  const file = new File([Buffer.from(content)], 'upload');
+  return { name: file.name, sizeBytes: file.size, formPart: file };
 }

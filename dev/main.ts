@@ -9,7 +9,7 @@ import { createWebRtcMediaServer } from '../server/src/media/webRtcMediaServer';
 import { startServer } from '../server/src/server';
 import { createDevApi } from './devApi';
 import { findFreeUdpPort, LOOPBACK } from './loopback';
-import { createSampleData } from './sample/activity';
+import { startServerWithActivity } from './sample/activity';
 import { createOutbox } from './standIns/outbox';
 import { startRelay } from './standIns/relay';
 
@@ -24,7 +24,7 @@ async function ensureSampleData(): Promise<void> {
     // Renamed when complete, so that an interrupted run leaves no half-made sample.
     const pendingDirectory = `${DATA_DIR}.pending`;
     rmSync(pendingDirectory, { recursive: true, force: true });
-    await createSampleData(pendingDirectory);
+    await (await startServerWithActivity({ dataDirectory: pendingDirectory })).stop();
     renameSync(pendingDirectory, DATA_DIR);
   }
 }

@@ -1,9 +1,9 @@
 import { DAY_MS, HOUR_MS, RING_TIMEOUT_MS, SECOND_MS } from '@menkou/contract';
-import { startSampleServer } from './sampleServer';
+import { startSampleServer, type SampleServer, type SampleServerOptions } from './sampleServer';
 
-/** Fills `dataDirectory` with the sample community and its recent history, through the real API. */
-export async function createSampleData(dataDirectory: string): Promise<void> {
-  const server = await startSampleServer({ dataDirectory, startMs: Date.now() - DAY_MS });
+/** Starts the sample server in the past and plays its history up to now, through the real API. */
+export async function startServerWithActivity(options: SampleServerOptions): Promise<SampleServer> {
+  const server = await startSampleServer({ ...options, startMs: Date.now() - DAY_MS });
   const resident = await (await server.signIn('resident')).connect();
   const panel = await (await server.pairPanel()).connect();
   const householdId = (await resident.api.getIdentity({})).member?.home?.id ?? '';
@@ -18,5 +18,5 @@ export async function createSampleData(dataDirectory: string): Promise<void> {
   server.clock.advanceBy(5 * HOUR_MS);
   await panel.sendCommand('ringFromDoor', { target: { kind: 'home', householdId } });
   server.clock.advanceBy(RING_TIMEOUT_MS);
-  await server.stop();
+  return server;
 }

@@ -1,8 +1,13 @@
 import { formatHome, type HomeAddress } from '@menkou/contract';
 import { getTimestamp } from '../../server/src/clock';
 import type { Context } from '../../server/src/context';
+import { allowRelayOrigin } from '../../server/src/features/doors/relayOrigins';
 import { insertStation } from '../../server/src/features/doors/stations.repository';
-import { insertCommunity } from '../../server/src/features/households/communities.repository';
+import {
+  getCommunity,
+  insertCommunity,
+  updateCommunity,
+} from '../../server/src/features/households/communities.repository';
 import {
   getHousehold,
   insertHousehold,
@@ -76,7 +81,13 @@ export function createSampleCommunity(context: Context, relayUrl: string) {
   const { db } = context;
   return db.runTransaction(() => {
     const communityId = insertCommunity(db, '晴川苑');
+    const settings = { officePhone: '02 2345 6789', coordinates: { lat: 25.0143, lng: 121.4672 } };
+    updateCommunity(db, { ...getCommunity(db, communityId), ...settings }, [
+      { name: 'A', streetNumber: '文化路88號' },
+      { name: 'B', streetNumber: '文化路90號' },
+    ]);
     insertMembers(context, communityId);
+    allowRelayOrigin(db, communityId, new URL(relayUrl).origin);
     const relay = {
       method: 'GET',
       url: relayUrl,

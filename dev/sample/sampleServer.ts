@@ -11,7 +11,7 @@ import { createSignallingOnlyMedia } from '../standIns/signallingOnlyMedia';
 import { createSampleCommunity } from './community';
 import { SAMPLE_LOGINS, type LoginName } from './logins';
 
-type SampleServerOptions = Pick<ServerParts, 'dataDirectory'> &
+export type SampleServerOptions = Pick<ServerParts, 'dataDirectory'> &
   Partial<Pick<ServerParts, 'media' | 'webApp' | 'logger'>> & { startMs?: number };
 
 /** The real server with the sample community, stand-in gateways and a manual clock. */

@@ -1,4 +1,5 @@
 import type { DeviceDescription } from '@menkou/contract';
+import type { Files } from './files';
 import type { OpenSocket } from './socket';
 import type { CallAudio, WebRtc } from './webRtc';
 
@@ -41,6 +42,7 @@ export interface Platform {
   network: NetworkMonitor;
   webRtc: WebRtc;
   callAudio: CallAudio;
+  files: Files;
   /** Keeps the screen on until the returned function is called. */
   keepScreenOn(): Unsubscribe;
   /** Absent in a browser, which cannot open its own site settings. */

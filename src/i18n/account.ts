@@ -30,4 +30,9 @@ export const account = {
   signOutTitle: ['Sign out?', '要登出嗎？'],
   signOutHint: ['This device will stop ringing.', '登出後此裝置將不會響鈴。'],
   signOutDeviceTitle: ['Sign out {{name}}?', '要登出「{{name}}」嗎？'],
+  switchHome: ['Switch home', '切換戶別'],
+  switchHomeHint: [
+    'This device rings only for the home that is selected.',
+    '此裝置只會為目前選擇的戶別響鈴。',
+  ],
 } satisfies Texts;

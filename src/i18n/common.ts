@@ -35,4 +35,9 @@ export const common = {
   // dayjs format patterns.
   dayPattern: ['ddd D MMM', 'M月D日（dd）'],
   dayWithYearPattern: ['D MMM YYYY', 'YYYY年M月D日'],
+  save: ['Save', '儲存'],
+  saved: ['Saved', '已儲存'],
+  edit: ['Edit', '編輯'],
+  export: ['Export for Excel', '匯出 Excel 檔'],
+  cannotUndo: ['This cannot be undone.', '此操作無法復原。'],
 } satisfies Texts;

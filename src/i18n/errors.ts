@@ -29,6 +29,23 @@ const CHINESE_MESSAGES: Record<ErrorCode, string> = {
   unlockExpired: '開門指令逾時，請再試一次',
   relayNotSet: '這道門尚未設定電鎖，請聯絡社區管理室',
   relayFailed: '電鎖沒有回報已開門',
+  householdFull: '此戶人數已滿（8 人）',
+  homeExists: '這一戶已經存在',
+  homeInUse: '這一戶已有成員或紀錄，無法刪除',
+  alreadyMember: '這個號碼已登記在這裡',
+  phoneInOtherCommunity: '這個號碼已登記在其他社區',
+  memberInactive: '請先恢復這位成員，再變更戶別',
+  guardWithHome: '管理員不屬於任何一戶，請另以住戶身分加入同一個號碼',
+  lastAdmin: '不能移除最後一位管委會成員',
+  voterNotMember: '投票人必須是這一戶的現有成員',
+  relayNotAllowed: '伺服器維運人員尚未允許這個電鎖位址',
+  fileTooLarge: '檔案超過 5 MB',
+  tooManyRows: '試算表太大，上限為 20,000 列',
+  unreadableFile: '無法讀取檔案，請另存為沒有密碼的 .xlsx 或 CSV',
+  emptyFile: '檔案的標題列下方沒有資料',
+  unclosedQuote: '檔案中有未成對的引號',
+  importUnresolved: '請先選擇工作表與欄位',
+  importFaulty: '部分資料列有誤，因此沒有匯入任何資料',
 };
 
 /** The English messages are the contract's own. */
@@ -49,4 +66,9 @@ export const fieldErrors: Record<FieldErrorCode, Texts[string]> = {
     '請輸入手機號碼，例如 0912 345 678',
   ],
   invalidEmail: ['Enter an e-mail address', '請輸入正確的電子郵件'],
+  invalidFloor: ['Enter a floor, such as 12 or B1', '請輸入樓層，例如 12 或 B1'],
+  invalidCoordinates: [
+    'Enter latitude, then longitude: 25.0330, 121.5654',
+    '請依序輸入緯度與經度：25.0330, 121.5654',
+  ],
 };

@@ -1,3 +1,4 @@
+import 'dayjs/locale/zh-tw';
 import {
   ERRORS,
   FIELD_ERROR_CODES,
@@ -12,7 +13,6 @@ import {
   type Party,
 } from '@menkou/contract';
 import type { Dayjs } from 'dayjs';
-import 'dayjs/locale/zh-tw';
 import type { TFunction } from 'i18next';
 import { toApiError } from '../domain/errors';
 
@@ -21,8 +21,10 @@ export function describeError(t: TFunction, thrown: unknown): string {
   if (details.retryAfterSeconds) {
     return t('common.retryAfterMinutes', { count: Math.ceil(details.retryAfterSeconds / 60) });
   }
+  const rows =
+    details.rowNumbers && t('imports.row', { number: details.rowNumbers.slice(0, 10).join(', ') });
   // A newer server may send a code that this version of the app does not know.
-  return code in ERRORS ? t(`errors.${code}`) : message;
+  return joinDetails(code in ERRORS ? t(`errors.${code}`) : message, rows);
 }
 
 export function describeFieldError(t: TFunction, code: string | undefined): string {

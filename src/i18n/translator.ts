@@ -2,17 +2,25 @@ import 'intl-pluralrules';
 import type { Language } from '@menkou/contract';
 import { createInstance, type i18n } from 'i18next';
 import { account } from './account';
+import { audit } from './audit';
 import { calls } from './calls';
 import { common } from './common';
 import { doors } from './doors';
 import { errors, fieldErrors } from './errors';
 import { home } from './home';
+import { imports } from './imports';
 import { inbox } from './inbox';
+import { office } from './office';
 import { panel } from './panel';
 import { signIn } from './signIn';
+import { stations } from './stations';
 import type { Texts } from './texts';
 
 const TEXTS_BY_FEATURE = {
+  stations,
+  office,
+  imports,
+  audit,
   account,
   calls,
   common,

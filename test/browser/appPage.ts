@@ -1,5 +1,8 @@
 import type { SessionTokens } from '@menkou/contract';
 import type { Browser, BrowserContextOptions, Page } from '@playwright/test';
+import type { ApiDevice } from '../../dev/apiDevice';
+import type { SampleServer } from '../../dev/sample/sampleServer';
+import type { TourStop } from '../support/screenTour';
 
 export const PHONE_VIEWPORT = { width: 360, height: 740 };
 export const WIDE_VIEWPORT = { width: 1280, height: 800 };
@@ -40,4 +43,14 @@ export async function createAppPage(
   const page = await context.newPage();
   await page.addInitScript(WEBRTC_PROBE);
   return page;
+}
+
+export async function signInAs(
+  server: SampleServer,
+  login: TourStop['login'],
+): Promise<ApiDevice | null> {
+  if (login === 'signedOut') {
+    return null;
+  }
+  return login === 'panel' ? server.pairPanel() : server.signIn(login);
 }

@@ -7,7 +7,7 @@ import {
   stopWebRtcThreads,
 } from '../../server/src/media/webRtcMediaServer';
 import { createTemporaryDirectory, removeDirectory } from '../support/temporaryDirectory';
-import { createAppPage } from './appPage';
+import { createAppPage, signInAs } from './appPage';
 
 export { expect };
 
@@ -29,7 +29,7 @@ export const test = base.extend({
     const server = await startSampleServer({
       dataDirectory,
       media,
-      webApp: createWebApp('dist/web'),
+      webApp: createWebApp('server/dist/web'),
     });
     await provide(server);
     await server.stop();
@@ -41,10 +41,7 @@ export const test = base.extend({
     const pages = [];
     const consoleErrors = [];
     await provide(async (login, options) => {
-      const device =
-        login === 'signedOut'
-          ? null
-          : await (login === 'panel' ? server.pairPanel() : server.signIn(login));
+      const device = await signInAs(server, login);
       const page = await createAppPage(browser, server.url, device?.initialTokens, options);
       pages.push(page);
       page.on('pageerror', error => consoleErrors.push(error.stack));
@@ -83,5 +80,26 @@ export const confirmDialog = (page, name) => getButton(page.getByRole('dialog'),
 export async function pressButtons(page, ...names) {
   for (const name of names) {
     await getButton(page, name).click();
+  }
+}
+
+/** Presses the button that opens a file chooser, and chooses one file for each of `contents`. */
+export async function chooseFiles(page, buttonName, ...contents) {
+  const [chooser] = await Promise.all([
+    page.waitForEvent('filechooser'),
+    getButton(page, buttonName).click(),
+  ]);
+  await chooser.setFiles(
+    contents.map((content, index) => ({
+      name: `file-${index + 1}`,
+      mimeType: 'application/octet-stream',
+      buffer: Buffer.from(content),
+    })),
+  );
+}
+
+export async function fillInputs(page, valuesByLabel) {
+  for (const [label, value] of Object.entries(valuesByLabel)) {
+    await getInput(page, label).fill(value);
   }
 }

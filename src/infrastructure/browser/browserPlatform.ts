@@ -3,6 +3,7 @@ import { ignoreError } from '../../domain/errors';
 import type { NetworkMonitor, Platform, Unsubscribe } from '../../domain/platform';
 import type { PlatformViews } from '../../domain/views';
 import { createBrowserCallAudio } from './browserCallAudio';
+import { browserFiles } from './browserFiles';
 import { createBrowserStorage } from './browserStorage';
 import { BrowserVideoView } from './BrowserVideoView';
 import { createBrowserWebRtc } from './browserWebRtc';
@@ -39,6 +40,7 @@ export function createBrowserPlatform(): Platform {
     network,
     webRtc: createBrowserWebRtc(),
     callAudio: createBrowserCallAudio(),
+    files: browserFiles,
     keepScreenOn,
   };
 }

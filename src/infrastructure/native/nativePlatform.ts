@@ -5,6 +5,7 @@ import type { Platform } from '../../domain/platform';
 import type { PlatformViews } from '../../domain/views';
 import { nativeBiometrics } from './nativeBiometrics';
 import { createNativeCallAudio } from './nativeCallAudio';
+import { nativeFiles } from './nativeFiles';
 import { createNativeNetwork } from './nativeNetwork';
 import { secretStorage, storage } from './nativeStorage';
 import { NativeVideoView } from './NativeVideoView';
@@ -30,6 +31,7 @@ export function createNativePlatform(serverUrl: string): Platform {
     network: createNativeNetwork(),
     webRtc: nativeWebRtc,
     callAudio: createNativeCallAudio(),
+    files: nativeFiles,
     keepScreenOn() {
       InCallManager.setKeepScreenOn(true);
       return () => InCallManager.setKeepScreenOn(false);

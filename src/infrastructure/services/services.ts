@@ -10,6 +10,11 @@ export function createServices(client: HttpClient) {
     directory: createService(client, contract.directoryEndpoints),
     doors: createService(client, contract.doorEndpoints),
     inbox: createService(client, contract.inboxEndpoints),
+    audit: createService(client, contract.auditEndpoints),
+    households: createService(client, contract.householdEndpoints),
+    imports: createService(client, contract.importEndpoints),
+    memberships: createService(client, contract.membershipEndpoints),
+    stations: createService(client, contract.stationEndpoints),
   };
 }
 

@@ -49,7 +49,7 @@ export function ListRow({
             {title}
           </Text>
           {subtitle ? (
-            <Text variant="caption" tone={state.isSelected ? 'text' : 'quiet'} numberOfLines={3}>
+            <Text variant="caption" tone={state.isSelected ? 'text' : 'quiet'}>
               {subtitle}
             </Text>
           ) : null}
@@ -102,7 +102,7 @@ const styles = StyleSheet.create({
     paddingVertical: 12,
   },
   // The basis makes a pill wrap below the text when large type leaves no room beside it.
-  texts: { flexGrow: 1, flexShrink: 1, flexBasis: 110 },
+  texts: { flexGrow: 1, flexShrink: 1, flexBasis: 130 },
   unreadDot: { width: 10, height: 10, borderRadius: corner.pill },
   accessory: { paddingRight: space.md, paddingVertical: space.sm, maxWidth: '45%' },
 });

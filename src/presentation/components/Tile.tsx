@@ -28,7 +28,7 @@ export function Tile({ icon, tone, label, count = 0, onPress }: TileProps) {
           <CountBadge count={count} />
         </View>
       </View>
-      <Text variant="label" isCentered>
+      <Text variant="caption" isCentered>
         {label}
       </Text>
     </Touchable>

@@ -1,4 +1,4 @@
-import type { MessageKind } from '@menkou/contract';
+import type { Home, ImportKind, Member, MessageKind, StationSettings } from '@menkou/contract';
 
 interface ById {
   id: string;
@@ -13,6 +13,21 @@ export type ScreenParams = {
   Message: ById;
   Account: undefined;
   Devices: undefined;
+  Office: undefined;
+  AuditLog: undefined;
+  CommunityForm: undefined;
+  OwnHousehold: undefined;
+  Households: undefined;
+  Household: ById;
+  HouseholdForm: { home?: Home };
+  Members: undefined;
+  Member: ById;
+  MemberForm: { member?: Member; householdId?: string | null };
+  Stations: undefined;
+  Station: ById;
+  StationForm: { station?: StationSettings };
+  RelayForm: { station: StationSettings };
+  Import: { kind: ImportKind };
 };
 
 export type ScreenName = keyof ScreenParams;
@@ -26,4 +41,4 @@ export type DetailScreenName = {
 }[ScreenName];
 
 /** The screens that are the root of a tab. */
-export type TabRootName = 'Home' | 'Intercom' | 'Inbox' | 'Account';
+export type TabRootName = 'Home' | 'Intercom' | 'Inbox' | 'Office' | 'Account';

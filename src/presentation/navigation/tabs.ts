@@ -7,11 +7,12 @@ export const TABS: Record<TabRootName, { icon: IconName; labelKey: ParseKeys }> 
   Home: { icon: 'home', labelKey: 'home.title' },
   Intercom: { icon: 'phone-in-talk', labelKey: 'calls.title' },
   Inbox: { icon: 'inbox', labelKey: 'inbox.title' },
+  Office: { icon: 'business-center', labelKey: 'office.title' },
   Account: { icon: 'person', labelKey: 'account.title' },
 };
 
 export const TABS_BY_ROLE: Record<MemberRole, TabRootName[]> = {
   resident: ['Home', 'Intercom', 'Inbox', 'Account'],
-  admin: ['Home', 'Intercom', 'Inbox', 'Account'],
+  admin: ['Home', 'Intercom', 'Inbox', 'Office', 'Account'],
   guard: ['Intercom', 'Account'],
 };

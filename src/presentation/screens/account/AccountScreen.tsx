@@ -9,10 +9,12 @@ import { Section } from '../../components/Section';
 import { Column, Row } from '../../components/Stack';
 import { Text } from '../../components/Text';
 import { corner } from '../../constants/theme';
-import { useMember } from '../../hooks/useIdentity';
+import { useIdentity, useMember } from '../../hooks/useIdentity';
 import { useScreenNavigation } from '../../navigation/navigation';
+import { openPhoneDialler } from '../../navigation/phoneDialler';
 import { useFormatter, useMenkouApp, usePalette } from '../../providers/contexts';
 import { useFeedback } from '../../providers/FeedbackProvider';
+import { OtherHomes } from './OtherHomes';
 import { PreferencesCard } from './PreferencesCard';
 
 function getInitials(name: string): string {
@@ -51,6 +53,7 @@ function MemberSummary() {
 export function AccountScreen() {
   const { t } = useFormatter();
   const app = useMenkouApp();
+  const { member, community } = useIdentity();
   const navigation = useScreenNavigation();
   const { askConfirmation } = useFeedback();
 
@@ -70,12 +73,28 @@ export function AccountScreen() {
   return (
     <Screen title={t('account.title')}>
       <MemberSummary />
+      <OtherHomes />
       <RowGroup>
+        {member?.home && (
+          <ListRow
+            icon="family-restroom"
+            title={t('office.household')}
+            onPress={() => navigation.navigate('OwnHousehold')}
+          />
+        )}
         <ListRow
           icon="devices"
           title={t('account.devices')}
           onPress={() => navigation.navigate('Devices')}
         />
+        {community.officePhone && (
+          <ListRow
+            icon="call"
+            title={t('office.officePhone')}
+            value={community.officePhone}
+            onPress={() => openPhoneDialler(community.officePhone)}
+          />
+        )}
       </RowGroup>
       <Section title={t('account.settings')}>
         <PreferencesCard />

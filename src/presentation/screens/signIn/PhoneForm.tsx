@@ -29,7 +29,6 @@ export function PhoneForm({ onSent }: PhoneFormProps) {
         name="phone"
         label={t('signIn.phone')}
         hint={t('signIn.phoneHint')}
-        placeholder="0912 345 678"
         inputMode="tel"
         autoComplete="tel"
         onSubmitEditing={form.submitForm}

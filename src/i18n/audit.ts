@@ -1,0 +1,28 @@
+import type { Texts } from './texts';
+
+export const audit = {
+  title: ['Change log', '異動紀錄'],
+  empty: ['No changes yet', '還沒有異動紀錄'],
+  operator: ['Server operator', '伺服器維運人員'],
+  householdAdded: ['Home added', '新增一戶'],
+  householdChanged: ['Address changed', '修改戶別'],
+  householdDeleted: ['Home deleted', '刪除一戶'],
+  movedOut: ['Moved out', '整戶遷出'],
+  voterChanged: ['Voter set', '指定投票人'],
+  memberAdded: ['Member added', '新增成員'],
+  memberChanged: ['Member changed', '修改成員'],
+  memberDeactivated: ['Member deactivated', '停用成員'],
+  memberReactivated: ['Member reactivated', '恢復成員'],
+  communityChanged: ['Settings changed', '修改社區資料'],
+  stationAdded: ['Door station added', '新增門口機'],
+  stationChanged: ['Door station changed', '修改門口機'],
+  stationRemoved: ['Door station removed', '移除門口機'],
+  relayChanged: ['Lock relay changed', '修改電鎖設定'],
+  pairingCodeIssued: ['Pairing code issued', '產生配對碼'],
+  panelRevoked: ['Panel revoked', '解除配對'],
+  field_displayName: ['Name', '姓名'],
+  field_phone: ['Number', '號碼'],
+  field_email: ['E-mail', '電子郵件'],
+  field_role: ['Role', '身分'],
+  field_home: ['Home', '戶別'],
+} satisfies Texts;

@@ -1,0 +1,48 @@
+import type { Texts } from './texts';
+
+export const stations = {
+  title: ['Door stations', '門口機'],
+  station: ['Door station', '門口機'],
+  empty: ['No door stations yet', '還沒有門口機'],
+  emptyHint: ['Add one for each entrance that has a panel.', '請為每個裝有面板的出入口新增一台。'],
+  add: ['Add a door station', '新增門口機'],
+  label: ['Name', '名稱'],
+  hasVideo: ['Has a camera', '有攝影機'],
+  withVideo: ['Video and voice', '影像與語音'],
+  voiceOnly: ['Voice only', '僅語音'],
+  panel: ['Panel', '面板'],
+  paired: [
+    'A panel is paired. Pairing another replaces it.',
+    '已配對面板，重新配對會取代目前的面板。',
+  ],
+  notPaired: ['No panel is paired.', '尚未配對面板。'],
+  pair: ['Pair a panel', '配對面板'],
+  pairingHint: [
+    'On the panel’s sign-in screen, choose “Set up a door panel” and type this code. It works once, for 10 minutes.',
+    '請在面板的登入畫面點選「設定門口機」並輸入這組配對碼。限用一次，10 分鐘內有效。',
+  ],
+  revoke: ['Revoke the panel', '解除配對'],
+  revokeHint: ['It stops ringing until it is paired again.', '重新配對前，面板將無法呼叫。'],
+  relay: ['Lock relay', '電鎖繼電器'],
+  noRelay: [
+    'No relay is set, so this door cannot be unlocked.',
+    '尚未設定繼電器，目前無法遠端開門。',
+  ],
+  setRelay: ['Set the relay', '設定繼電器'],
+  testRelay: ['Test the relay', '測試開門'],
+  testRelayHint: ['This really opens the door.', '這會真的把門打開。'],
+  method: ['Method', '請求方法'],
+  url: ['URL', '網址'],
+  allowedOrigins: ['Allowed addresses: {{origins}}', '已允許的位址：{{origins}}'],
+  noAllowedOrigins: [
+    'Ask the server’s operator to allow your relay’s address first.',
+    '請先請伺服器維運人員允許您的繼電器位址。',
+  ],
+  body: ['Request body', '請求內容'],
+  authentication: ['Authentication', '驗證方式'],
+  noAuthentication: ['None', '無'],
+  username: ['User name', '帳號'],
+  password: ['Password', '密碼'],
+  passwordHint: ['Leave empty to keep the saved password.', '留空則沿用已儲存的密碼。'],
+  remove: ['Remove this door station', '移除這台門口機'],
+} satisfies Texts;

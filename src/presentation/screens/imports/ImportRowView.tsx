@@ -1,0 +1,57 @@
+import type { ImportRow, RowOutcome, RowReason } from '@menkou/contract';
+import { Switch } from 'react-native';
+import { joinDetails } from '../../../i18n/formatter';
+import { ListRow } from '../../components/ListRow';
+import type { Tone } from '../../constants/theme';
+import { useFormatter } from '../../providers/contexts';
+import type { PendingImport } from './useImport';
+
+export const OUTCOME_TONES: Record<RowOutcome, Tone> = {
+  fault: 'danger',
+  needsApproval: 'warning',
+  add: 'good',
+  change: 'info',
+  unchanged: 'neutral',
+};
+
+const APPROVABLE_REASONS: RowReason[] = ['wasRemoved', 'replacesVoter'];
+
+interface ImportRowViewProps {
+  row: ImportRow;
+  pending: PendingImport;
+  onChange(pending: PendingImport): void;
+}
+
+export function ImportRowView({ row, pending, onChange }: ImportRowViewProps) {
+  const { t, formatHome } = useFormatter();
+  const { rowNumber, cell, reasons, outcome } = row;
+  const otherApprovedRows = pending.approvedRows.filter(approved => approved !== rowNumber);
+  const approvalSwitch = (
+    <Switch
+      aria-label={t('imports.approveRow', { number: rowNumber })}
+      value={pending.approvedRows.includes(rowNumber)}
+      onValueChange={isOn =>
+        onChange({
+          ...pending,
+          approvedRows: isOn ? [...otherApprovedRows, rowNumber] : otherApprovedRows,
+        })
+      }
+    />
+  );
+  return (
+    <ListRow
+      title={joinDetails(
+        t('imports.row', { number: rowNumber }),
+        row.home && formatHome(row.home),
+        cell && t(`imports.column_${cell.column}`),
+      )}
+      subtitle={joinDetails(
+        row.label,
+        cell?.text,
+        ...reasons.map(reason => t(`imports.reason_${reason}`)),
+      )}
+      pill={{ tone: OUTCOME_TONES[outcome], label: t(`imports.outcome_${outcome}`) }}
+      accessory={reasons.some(reason => APPROVABLE_REASONS.includes(reason)) && approvalSwitch}
+    />
+  );
+}

@@ -1,0 +1,53 @@
+import { Tile } from '../../components/Tile';
+import { TileSection } from '../../components/TileSection';
+import { useScreenNavigation } from '../../navigation/navigation';
+import { useFormatter } from '../../providers/contexts';
+
+export function OfficeTiles() {
+  const { t } = useFormatter();
+  const { navigate } = useScreenNavigation();
+  return (
+    <>
+      <TileSection title={t('office.people')}>
+        <Tile
+          icon="apartment"
+          tone="brand"
+          label={t('office.households')}
+          onPress={() => navigate('Households')}
+        />
+        <Tile
+          icon="people"
+          tone="good"
+          label={t('office.members')}
+          onPress={() => navigate('Members')}
+        />
+        <Tile
+          icon="upload-file"
+          tone="warning"
+          label={t('imports.title_roster')}
+          onPress={() => navigate('Import', { kind: 'roster' })}
+        />
+        <Tile
+          icon="history"
+          tone="neutral"
+          label={t('audit.title')}
+          onPress={() => navigate('AuditLog')}
+        />
+      </TileSection>
+      <TileSection title={t('office.setup')}>
+        <Tile
+          icon="doorbell"
+          tone="good"
+          label={t('stations.title')}
+          onPress={() => navigate('Stations')}
+        />
+        <Tile
+          icon="settings"
+          tone="neutral"
+          label={t('office.community')}
+          onPress={() => navigate('CommunityForm')}
+        />
+      </TileSection>
+    </>
+  );
+}

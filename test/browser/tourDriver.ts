@@ -1,0 +1,35 @@
+import type { Browser, BrowserContextOptions, Page } from '@playwright/test';
+import type { SampleServer } from '../../dev/sample/sampleServer';
+import type { TourStep, TourStop } from '../support/screenTour';
+import { createAppPage, signInAs } from './appPage';
+
+async function pressStep(page: Page, { role, name }: TourStep): Promise<void> {
+  await page.getByRole(role, { name }).first().waitFor();
+  const exact = (await page.getByRole(role, { name, exact: true }).count()) > 0;
+  await page.getByRole(role, { name, exact }).first().click();
+}
+
+/** Opens each stop from a fresh start of the app, and calls `visitStop` once it has loaded. */
+export async function runTour(
+  browser: Browser,
+  server: SampleServer,
+  stops: TourStop[],
+  options: BrowserContextOptions,
+  visitStop: (page: Page, stop: TourStop) => Promise<void>,
+): Promise<void> {
+  for (const login of new Set(stops.map(stop => stop.login))) {
+    const device = await signInAs(server, login);
+    const page = await createAppPage(browser, server.url, device?.initialTokens ?? null, options);
+    for (const stop of stops.filter(candidate => candidate.login === login)) {
+      await page.goto('/app/');
+      for (const step of stop.steps) {
+        await pressStep(page, step);
+      }
+      await page.getByRole('heading').first().waitFor();
+      await page.getByRole('progressbar').first().waitFor({ state: 'detached' });
+      await page.evaluate(() => document.fonts.ready);
+      await visitStop(page, stop);
+    }
+    await page.context().close();
+  }
+}

@@ -1,0 +1,77 @@
+import type { Language } from '@menkou/contract';
+import type { LoginName } from '../../dev/sample/logins';
+import { createFormatter } from '../../src/i18n/formatter';
+import { createTranslator } from '../../src/i18n/translator';
+
+/** A control to press, found by its role and part of its name. */
+export interface TourStep {
+  role: 'tab' | 'button';
+  name: string;
+}
+
+export interface TourStop {
+  name: string;
+  login: LoginName | 'panel' | 'signedOut';
+  steps: TourStep[];
+}
+
+const selectTab = (name: string): TourStep => ({ role: 'tab', name });
+
+function createStops(
+  login: TourStop['login'],
+  firstSteps: TourStep[],
+  stepsByName: Record<string, (TourStep | string)[]>,
+): TourStop[] {
+  return Object.entries(stepsByName).map(([name, steps]) => ({
+    name,
+    login,
+    steps: [
+      ...firstSteps,
+      ...steps.map((step): TourStep =>
+        typeof step === 'string' ? { role: 'button', name: step } : step,
+      ),
+    ],
+  }));
+}
+
+/**
+ * The way from the first screen to every screen, in the sample community with its activity.
+ * A stop's name starts with its screen's name. A plain string presses a button.
+ */
+export function listTourStops(language: Language): TourStop[] {
+  const { t, formatHome } = createFormatter(createTranslator(language).t, language, 'Asia/Taipei');
+  const intercomTab = selectTab(t('calls.title'));
+  const inboxTab = selectTab(t('inbox.title'));
+  const accountTab = selectTab(t('account.title'));
+  return [
+    ...createStops('signedOut', [], { SignIn: [], 'SignIn-pairing': [t('signIn.pairLink')] }),
+    ...createStops('panel', [], { Panel: [], 'Panel-floors': ['88號'] }),
+    ...createStops('resident', [], {
+      Home: [],
+      Intercom: [intercomTab],
+      'Intercom-recent': [intercomTab, selectTab(t('calls.recent'))],
+      DoorEvents: [t('doors.title')],
+      Inbox: [inboxTab],
+      Message: [inboxTab, 'Main gate'],
+      Account: [accountTab],
+      Devices: [accountTab, t('account.devices')],
+      OwnHousehold: [accountTab, t('office.household')],
+    }),
+    ...createStops('admin', [selectTab(t('office.title'))], {
+      Office: [],
+      Households: [t('office.households')],
+      Household: [t('office.households'), formatHome({ building: 'A', floor: 2, unit: '1' })],
+      HouseholdForm: [t('office.households'), t('office.addHousehold')],
+      Members: [t('office.members')],
+      Member: [t('office.members'), selectTab(t('office.filter_staff')), '王淑芬'],
+      MemberForm: [t('office.members'), t('office.addMember')],
+      Import: [t('imports.title_roster')],
+      AuditLog: [t('audit.title')],
+      Stations: [t('stations.title')],
+      Station: [t('stations.title'), 'Main gate'],
+      StationForm: [t('stations.title'), t('stations.add')],
+      RelayForm: [t('stations.title'), 'Main gate', t('stations.setRelay')],
+      CommunityForm: [t('office.community')],
+    }),
+  ];
+}

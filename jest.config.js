@@ -1,3 +1,6 @@
+// Tests run in UTC, so that code which confuses the server's zone with the community's fails.
+process.env.TZ = 'UTC';
+
 const nodeTransform = {
   '\\.[jt]s$': [
     'babel-jest',

@@ -23,7 +23,11 @@ export type Topic =
   | 'doorEvents'
   | 'inbox'
   | 'members'
-  | 'audit';
+  | 'audit'
+  | 'notices'
+  | 'schedules'
+  | 'parcels'
+  | 'visitors';
 
 export interface Endpoint {
   method: 'GET' | 'POST' | 'PUT' | 'PATCH' | 'DELETE';

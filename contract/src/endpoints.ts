@@ -1,10 +1,15 @@
+import { attachmentEndpoints } from './attachments';
 import { auditEndpoints } from './audit';
 import { callEndpoints } from './calls';
+import { deskEndpoints } from './desk';
 import { doorEndpoints } from './doors';
 import { directoryEndpoints } from './homes';
 import { householdEndpoints, membershipEndpoints } from './households';
 import { importEndpoints } from './imports';
 import { inboxEndpoints } from './inbox';
+import { noticeEndpoints } from './notices';
+import { overviewEndpoints } from './overview';
+import { scheduleEndpoints } from './schedules';
 import { accountEndpoints, authEndpoints, pairingEndpoints } from './sessions';
 import { stationEndpoints } from './stations';
 
@@ -22,4 +27,9 @@ export const endpoints = {
   ...auditEndpoints,
   ...stationEndpoints,
   ...importEndpoints,
+  ...attachmentEndpoints,
+  ...noticeEndpoints,
+  ...scheduleEndpoints,
+  ...deskEndpoints,
+  ...overviewEndpoints,
 };

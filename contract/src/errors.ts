@@ -49,6 +49,14 @@ export const ERRORS = {
   unclosedQuote: [400, 'A quotation mark in the file is not closed'],
   importUnresolved: [400, 'Choose the sheet and columns first'],
   importFaulty: [400, 'Nothing was imported, because some rows are faulty'],
+
+  cameraDenied: [0, 'Camera access is off — allow it in settings, or add a saved photo'],
+  unreadablePhoto: [
+    400,
+    'That file is not a readable JPEG, PNG or WebP photo of up to 50 megapixels',
+  ],
+  unreadablePdf: [400, 'That file is not a PDF'],
+  parcelCollected: [403, 'That parcel has already been collected'],
 } as const satisfies Record<string, readonly [number, string]>;
 
 export type ErrorCode = keyof typeof ERRORS;

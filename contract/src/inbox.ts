@@ -2,19 +2,31 @@ import { z } from 'zod';
 import { partySchema } from './calls';
 import {
   byIdSchema,
+  createListSchema,
+  createOptionalTextSchema,
   createPageSchema,
+  createTextSchema,
   emptySchema,
   idSchema,
   noOutputSchema,
   pageInputSchema,
 } from './common';
-import { MEMBERS, type EndpointGroup } from './endpoint';
+import { parcelSchema } from './desk';
+import { MEMBERS, STAFF, type EndpointGroup } from './endpoint';
 
-const messageKindSchema = z.enum(['personal', 'visitor', 'parcel', 'scheduled']);
+export const messageKindSchema = z.enum(['personal', 'visitor', 'parcel', 'scheduled']);
 export type MessageKind = z.infer<typeof messageKindSchema>;
 
 /** What a message says, as a type with its values, so each reader sees it in their language. */
 const messageContentSchema = z.discriminatedUnion('type', [
+  z.object({
+    type: z.literal('text'),
+    title: z.string(),
+    body: z.string(),
+    senderName: z.string().optional(),
+  }),
+  z.object({ type: z.literal('visitor'), name: z.string(), purpose: z.string() }),
+  z.object({ type: z.literal('parcel'), parcel: parcelSchema }),
   z.object({ type: z.literal('missedCall'), peer: partySchema }),
   z.object({ type: z.literal('unansweredCall'), peer: partySchema }),
 ]);
@@ -30,6 +42,17 @@ const messageSchema = z.object({
 });
 
 export type Message = z.infer<typeof messageSchema>;
+
+/** `id` is the id of the message or notice that tapping it opens. */
+export interface AppNotification {
+  id: string;
+  target: 'message' | 'notice';
+  content: MessageContent;
+}
+
+/** What the server sends through a push gateway to a device that has no socket. */
+export type PushMessage =
+  { type: 'notification'; notification: AppNotification } | { type: 'ring'; callId: string };
 
 export const unreadCountsSchema = z.record(messageKindSchema, z.number());
 export type UnreadCounts = z.infer<typeof unreadCountsSchema>;
@@ -72,5 +95,26 @@ export const inboxEndpoints = {
     access: MEMBERS,
     input: z.object({ kind: messageKindSchema }),
     output: noOutputSchema,
+  },
+  listRecipients: {
+    method: 'GET',
+    path: '/households/:id/recipients',
+    access: STAFF,
+    input: byIdSchema,
+    output: createListSchema(z.object({ id: idSchema, displayName: z.string() })),
+    topics: ['members'],
+  },
+  /** Goes to the whole home unless `memberId` names one of its members. */
+  sendMessage: {
+    method: 'POST',
+    path: '/messages',
+    access: STAFF,
+    input: z.object({
+      householdId: idSchema,
+      memberId: idSchema.nullish(),
+      title: createTextSchema(100),
+      body: createOptionalTextSchema(2000),
+    }),
+    output: byIdSchema,
   },
 } satisfies EndpointGroup;

@@ -140,6 +140,14 @@ export const accountEndpoints = {
     input: z.object({ memberId: idSchema }),
     output: noOutputSchema,
   },
+  /** Turns push on for this device, and returns the token that the server will send to. */
+  enablePush: {
+    method: 'PUT',
+    path: '/session/push',
+    access: MEMBERS,
+    input: emptySchema,
+    output: z.object({ pushToken: z.string() }),
+  },
   listDevices: {
     method: 'GET',
     path: '/devices',

@@ -3,6 +3,7 @@ import { callTargetSchema, type DeviceCallState } from './calls';
 import { idSchema, noOutputSchema } from './common';
 import { MEMBERS, MEMBERS_AND_PANELS, type AccessRole, type Topic } from './endpoint';
 import type { ErrorBody } from './errors';
+import type { AppNotification } from './inbox';
 
 const MAX_SDP_LENGTH = 16_000;
 
@@ -56,6 +57,8 @@ export type CommandReply<Output> = { data: Output } | { error: ErrorBody };
 export interface ServerEvents {
   callState: DeviceCallState;
   topicChanged: { topic: Topic };
+  notification: AppNotification;
+  notificationWithdrawn: { id: string };
   /** Sent to a station's panel when its relay confirms an unlock. */
   doorOpened: { stationId: string };
 }

@@ -1,9 +1,11 @@
-import type { endpoints, SocketCommands } from '@menkou/contract';
+import { SECOND_MS, type endpoints, type SocketCommands } from '@menkou/contract';
 import type { Context } from './context';
+import { createAttachmentRoutes } from './features/attachments/attachments.routes';
 import { createAuditRoutes } from './features/audit/audit.routes';
 import { CallManager } from './features/calls/callManager';
 import { closeInterruptedCalls } from './features/calls/calls.repository';
 import { createCallCommands, createCallRoutes } from './features/calls/calls.routes';
+import { createDeskRoutes } from './features/desk/desk.routes';
 import { createDoorCalls } from './features/doors/doorCalls';
 import { createDoorLocks } from './features/doors/doorLocks';
 import { createDoorCommands, createDoorRoutes } from './features/doors/doors.routes';
@@ -13,12 +15,17 @@ import { createUnlockService } from './features/doors/unlock.service';
 import { createDirectoryRoutes } from './features/households/directory.routes';
 import { createHouseholdRoutes } from './features/households/households.routes';
 import { createInboxRoutes } from './features/inbox/inbox.routes';
+import { createNoticeRoutes } from './features/notices/notices.routes';
+import { createScheduleRoutes } from './features/schedules/schedules.routes';
+import { sendDueSchedules } from './features/schedules/schedules.service';
 import { createAccountRoutes, createAuthRoutes } from './features/sessions/sessions.routes';
 import type { Routes } from './http/routes';
+import { startJobs } from './jobs';
 import type { MediaServer } from './media/media';
 import type { CommandHandlers } from './realtime/commands';
 import { createImportRoutes } from './workflows/imports/imports.routes';
 import { createMembershipRoutes } from './workflows/membership';
+import { createOverviewRoutes } from './workflows/overview';
 
 /** Puts the features together. The compiler checks that every endpoint and command has a handler. */
 export function createApplication(context: Context, media: MediaServer) {
@@ -40,17 +47,24 @@ export function createApplication(context: Context, media: MediaServer) {
     ...createAuditRoutes(context),
     ...createStationRoutes(context, locks),
     ...createImportRoutes(context),
+    ...createAttachmentRoutes(context),
+    ...createNoticeRoutes(context),
+    ...createScheduleRoutes(context),
+    ...createDeskRoutes(context),
+    ...createOverviewRoutes(context),
   };
   const handlers: CommandHandlers<SocketCommands> = {
     ...createCallCommands(context, calls),
     ...createDoorCommands(doorCalls, unlocks),
   };
+  const stopJobs = startJobs(context, [{ intervalMs: SECOND_MS, run: sendDueSchedules }]);
 
   return {
     routes,
     handlers,
     presenceListeners: [calls, createStationPresenceListener(context)],
     stop() {
+      stopJobs();
       calls.finishAllCalls();
     },
   };

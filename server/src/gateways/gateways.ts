@@ -1,3 +1,4 @@
+import type { PushMessage } from '@menkou/contract';
 import type { LockRelay } from './lockRelay';
 
 export interface SmsGateway {
@@ -9,9 +10,15 @@ export interface MailGateway {
   send(mail: { to: string; subject: string; text: string }): Promise<void>;
 }
 
+interface PushSender {
+  /** `token` is the one that the device passed to its PushGateway's `register`. */
+  send(token: string, message: PushMessage): Promise<void>;
+}
+
 /** Everything outside the server that it calls. */
 export interface Gateways {
   lockRelay: LockRelay;
   sms?: SmsGateway;
   mail?: MailGateway;
+  push?: PushSender;
 }

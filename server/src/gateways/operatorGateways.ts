@@ -1,7 +1,7 @@
 import { pathToFileURL } from 'node:url';
 import type { Gateways } from './gateways';
 
-const REQUIRED_METHODS = { sms: ['send'] };
+const REQUIRED_METHODS = { sms: ['send'], push: ['send'] };
 
 type OperatorGateways = Pick<Gateways, keyof typeof REQUIRED_METHODS>;
 
@@ -22,5 +22,5 @@ export async function loadOperatorGateways(
       throw new Error(`GATEWAYS_MODULE exports ${name} without a ${missingMethod}() method`);
     }
   }
-  return { sms: exported.sms };
+  return { sms: exported.sms, push: exported.push };
 }

@@ -9,6 +9,7 @@ import type { Actor, MemberActor } from '../../actor';
 import type { Context } from '../../context';
 import type { MediaServer } from '../../media/media';
 import type { PresenceListener } from '../../realtime/commands';
+import { sendPush } from '../inbox/push';
 import {
   getFinalState,
   listCallees,
@@ -47,6 +48,7 @@ export class CallManager implements PresenceListener {
     this.registry.addParticipant(call, caller, true);
     this.ringIdleDevices(call);
     this.notifyDevices(call);
+    sendPush(this.context, call.to.audience, { type: 'ring', callId: call.id });
     return call;
   }
 

@@ -102,3 +102,11 @@ export function markMessageRead(db: Database, reader: MemberActor, { id, kind }:
     parameters,
   );
 }
+
+export function updateMessageContent(db: Database, id: string, content: MessageContent): void {
+  db.run('UPDATE messages SET content = @content WHERE id = @id', { id, content });
+}
+
+export function deleteMessage(db: Database, id: string): void {
+  db.run('DELETE FROM messages WHERE id = @id', { id });
+}

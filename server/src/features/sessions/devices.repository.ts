@@ -98,3 +98,11 @@ export function deleteAllDevices(db: Database): number {
 export function updateDeviceMember(db: Database, id: string, memberId: string): void {
   db.run('UPDATE devices SET member_id = @memberId WHERE id = @id', { id, memberId });
 }
+
+export function ensurePushToken(db: Database, id: string): { pushToken: string } {
+  return db.selectOne(
+    `UPDATE devices SET push_token = coalesce(push_token, @newToken) WHERE id = @id
+     RETURNING push_token AS pushToken`,
+    { id, newToken: randomUUID() },
+  );
+}

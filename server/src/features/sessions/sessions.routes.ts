@@ -2,7 +2,7 @@ import { ApiError, MINUTE_MS, type accountEndpoints, type authEndpoints } from '
 import type { Context } from '../../context';
 import type { Routes } from '../../http/routes';
 import { createRateLimiter } from '../../rateLimiter';
-import { listDevices } from './devices.repository';
+import { ensurePushToken, listDevices } from './devices.repository';
 import * as sessions from './sessions.service';
 import { redeemSignInCode, sendSignInCode } from './signIn.service';
 
@@ -37,6 +37,7 @@ export function createAccountRoutes(context: Context): Routes<typeof accountEndp
   return {
     getIdentity: (_input, actor) => sessions.getIdentity(context, actor),
     switchMembership: ({ memberId }, actor) => sessions.switchMembership(context, actor, memberId),
+    enablePush: (_input, actor) => ensurePushToken(context.db, actor.deviceId),
     listDevices: (_input, actor) => ({ items: listDevices(context.db, actor.memberId) }),
     signOutDevice({ id }, actor) {
       if (!listDevices(context.db, actor.memberId).some(device => device.id === id)) {

@@ -4,6 +4,7 @@ import { MenkouApp } from '../../src/runtime/menkouApp';
 import { renderApp } from '../../web/renderApp';
 import { SAMPLE_LOGINS, type SampleLogin } from '../sample/logins';
 import { findSignInCode } from '../standIns/outbox';
+import { createSocketPush } from '../standIns/socketPush';
 import { openDrawnCamera, openToneMicrophone } from '../standIns/syntheticCapture';
 import { fetchDevState } from './devState';
 
@@ -29,6 +30,7 @@ async function main(): Promise<void> {
   const syntheticCaptures = { openCamera: openDrawnCamera, openMicrophone: openToneMicrophone };
   const app = new MenkouApp({
     ...platform,
+    ...createSocketPush(platform.openSocket),
     ...createBrowserStorage(`menkou:${communityId}:${loginName}:`),
     webRtc: { ...platform.webRtc, ...(query.get('media') !== 'real' && syntheticCaptures) },
   });

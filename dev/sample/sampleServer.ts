@@ -1,3 +1,4 @@
+import { globalAgent } from 'node:http';
 import { createPairingCode } from '../../server/src/features/doors/pairing.service';
 import { createHttpLockRelay } from '../../server/src/gateways/lockRelay';
 import { createLogger } from '../../server/src/logger';
@@ -62,6 +63,8 @@ export async function startSampleServer({ startMs, ...options }: SampleServerOpt
     /** Stops the server, moves the clock on by `downtimeMs`, and starts it on the same port. */
     async restart(downtimeMs = 0): Promise<void> {
       await running.stop();
+      // Clients in this process would otherwise reuse a connection that has just closed.
+      globalAgent.destroy();
       clock.advanceBy(downtimeMs);
       running = await startServer({ ...parts, port: running.port });
     },

@@ -18,7 +18,10 @@ interface ResourceOptions {
 
 /** Creates and shares a session's resources, one for each endpoint and input. */
 export function createResourceRegistry(cache: OfflineCache) {
-  const entries = new Map<string, { endpoint: Endpoint; resource: Resource<unknown> }>();
+  const entries = new Map<
+    string,
+    { endpoint: Endpoint; resource: Resource<unknown>; isListed: boolean }
+  >();
   let isDisposed = false;
 
   function findListedItem(listEndpoint: Endpoint, input: object): unknown {
@@ -62,7 +65,11 @@ export function createResourceRegistry(cache: OfflineCache) {
         });
       if (!entries.has(key)) {
         evictUnusedResources();
-        entries.set(key, { endpoint: fetcher.endpoint, resource });
+        entries.set(key, {
+          endpoint: fetcher.endpoint,
+          resource,
+          isListed: listedBy !== undefined,
+        });
       }
       // The key holds the endpoint's path, so the entry's data has this endpoint's type.
       return resource as Resource<Data>;
@@ -72,9 +79,16 @@ export function createResourceRegistry(cache: OfflineCache) {
   return {
     defineResource,
     invalidateTopic(topic: Topic): void {
-      entries.forEach(
-        ({ endpoint, resource }) => endpoint.topics?.includes(topic) && resource.invalidate(),
-      );
+      for (const [key, { endpoint, resource, isListed }] of entries) {
+        if (!endpoint.topics?.includes(topic)) {
+          continue;
+        }
+        resource.invalidate();
+        // Dropped, so that it next starts from its list's newer copy.
+        if (isListed && !resource.isRetained()) {
+          entries.delete(key);
+        }
+      }
     },
     /** Also replaces requests in flight, which may be stuck on a network that has gone. */
     refreshAll(): void {

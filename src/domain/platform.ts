@@ -1,5 +1,7 @@
 import type { DeviceDescription } from '@menkou/contract';
-import type { Files } from './files';
+import type { Files, Photos } from './files';
+import type { Notifier, PushGateway } from './notifications';
+import type { RingPermissions } from './permissions';
 import type { OpenSocket } from './socket';
 import type { CallAudio, WebRtc } from './webRtc';
 
@@ -43,6 +45,10 @@ export interface Platform {
   webRtc: WebRtc;
   callAudio: CallAudio;
   files: Files;
+  photos: Photos;
+  notifier: Notifier;
+  permissions: RingPermissions;
+  push?: PushGateway;
   /** Keeps the screen on until the returned function is called. */
   keepScreenOn(): Unsubscribe;
   /** Absent in a browser, which cannot open its own site settings. */

@@ -6,8 +6,17 @@ export interface VideoViewProps {
   label: string;
 }
 
+export interface DateTimeInputProps {
+  mode: 'date' | 'time';
+  label: string;
+  /** `YYYY-MM-DD` or `HH:mm`. Empty when nothing is chosen. */
+  value: string;
+  onChange(value: string): void;
+}
+
 /** Components that differ by platform. An entry point hands them to the root component. */
 export interface PlatformViews {
   /** Fills its parent. */
   VideoView: ComponentType<VideoViewProps>;
+  DateTimeInput: ComponentType<DateTimeInputProps>;
 }

@@ -41,9 +41,5 @@ export const calls = {
     'Sound and video cannot get through on this network. Unlock still works.',
     '目前的網路無法傳送聲音與影像，仍可開門。',
   ],
-  browserMicrophoneHint: [
-    'Allow the microphone in this browser’s site settings, beside the address.',
-    '請在瀏覽器網址旁的網站設定中允許麥克風。',
-  ],
   waiting: ['Waiting: {{names}}', '等候中：{{names}}'],
 } satisfies Texts;

@@ -40,4 +40,14 @@ export const common = {
   edit: ['Edit', '編輯'],
   export: ['Export for Excel', '匯出 Excel 檔'],
   cannotUndo: ['This cannot be undone.', '此操作無法復原。'],
+  done: ['Done', '完成'],
+  title: ['Title', '標題'],
+  body: ['Text', '內容'],
+  send: ['Send', '送出'],
+  sent: ['Sent', '已送出'],
+  listSeparator: [', ', '、'],
+  browserSettingsHint: [
+    'Allow it in this browser’s site settings, beside the address.',
+    '請在瀏覽器網址旁的網站設定中開啟權限。',
+  ],
 } satisfies Texts;

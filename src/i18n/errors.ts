@@ -46,6 +46,10 @@ const CHINESE_MESSAGES: Record<ErrorCode, string> = {
   unclosedQuote: '檔案中有未成對的引號',
   importUnresolved: '請先選擇工作表與欄位',
   importFaulty: '部分資料列有誤，因此沒有匯入任何資料',
+  cameraDenied: '相機權限已關閉，請到設定開啟，或改從相簿選取',
+  unreadablePhoto: '這不是可讀取的照片，請使用 5000 萬像素以下的 JPEG、PNG 或 WebP',
+  unreadablePdf: '這不是 PDF 檔',
+  parcelCollected: '這件包裹已被領取',
 };
 
 /** The English messages are the contract's own. */

@@ -15,6 +15,7 @@ import {
 import type { Dayjs } from 'dayjs';
 import type { TFunction } from 'i18next';
 import { toApiError } from '../domain/errors';
+import { getTranslateFunction } from './translator';
 
 export function describeError(t: TFunction, thrown: unknown): string {
   const { code, message, details } = toApiError(thrown);
@@ -43,7 +44,8 @@ export function joinDetails(...parts: (string | false | null | undefined)[]): st
 }
 
 /** Formats values in one language, and instants in the community's time zone. */
-export function createFormatter(t: TFunction, language: Language, timezone: string) {
+export function createFormatter(language: Language, timezone: string) {
+  const t = getTranslateFunction(language);
   const getToday = () => toLocalDay(Date.now(), timezone);
   const applyPattern = (date: Dayjs, pattern: string) =>
     date.locale(language.toLowerCase()).format(pattern);
@@ -77,6 +79,7 @@ export function createFormatter(t: TFunction, language: Language, timezone: stri
     formatInstant,
     formatParty,
     formatDay: (day: string) => formatCalendarDate(parseDay(day)),
+    formatWeekday: (weekday: number) => applyPattern(parseDay(getToday()).day(weekday), 'ddd'),
     formatHome: (home: HomeAddress) => formatHome(home, language),
     formatBuilding: (building: string) => formatBuilding(building, language),
     formatFloor: (floor: number) => formatFloor(floor, language),

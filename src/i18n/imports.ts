@@ -78,12 +78,12 @@ export const imports = {
     '前面的資料列已指定這一戶的投票人',
   ],
   reason_wasRemoved: [
-    'This number was removed or moved earlier; switch on to add it',
-    '這個號碼曾被停用或搬遷，開啟後才會加入',
+    'This number was removed or moved earlier; tick to add it',
+    '這個號碼曾被停用或搬遷，勾選後才會加入',
   ],
   reason_replacesVoter: [
-    'The home has another voter; switch on to replace them',
-    '這一戶已有其他投票人，開啟後才會取代',
+    'The home has another voter; tick to replace them',
+    '這一戶已有其他投票人，勾選後才會取代',
   ],
   reason_noCodeAddress: [
     'Cannot receive a sign-in code without an e-mail address',

@@ -1,18 +1,27 @@
 import type { MessageContent } from '@menkou/contract';
-import type { Formatter } from './formatter';
-
-export interface MessageText {
-  title: string;
-  body: string;
-}
+import { joinDetails, type Formatter } from './formatter';
 
 export function getMessageText(
-  { t, formatParty }: Formatter,
+  formatter: Formatter,
   content: MessageContent,
-): MessageText {
+): { title: string; body: string } {
+  const { t, formatParty } = formatter;
   switch (content.type) {
+    case 'text':
+      return content;
     case 'missedCall':
     case 'unansweredCall':
       return { title: t(`inbox.${content.type}`, { name: formatParty(content.peer) }), body: '' };
+    case 'visitor':
+      return { title: t('inbox.visitor', { name: content.name }), body: content.purpose };
+    case 'parcel':
+      return {
+        title: t(`inbox.arrived_${content.parcel.kind}`),
+        body: joinDetails(content.parcel.recipient, content.parcel.carrier),
+      };
+    default:
+      // A newer server may send a type that this version of the app does not know.
+      content satisfies never;
+      return { title: t('inbox.unknownContent'), body: '' };
   }
 }

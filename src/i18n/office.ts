@@ -75,4 +75,5 @@ export const office = {
   coordinates: ['Coordinates', '座標'],
   coordinatesHint: ['Paste the pair from a map app.', '可直接貼上地圖 App 複製的座標。'],
   streetNumber: ['Street number of {{building}}', '{{building}} 門牌'],
+  daily: ['Day to day', '日常事務'],
 } satisfies Texts;

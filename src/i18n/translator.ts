@@ -1,22 +1,30 @@
 import 'intl-pluralrules';
 import type { Language } from '@menkou/contract';
-import { createInstance, type i18n } from 'i18next';
+import { createInstance } from 'i18next';
 import { account } from './account';
+import { attachments } from './attachments';
 import { audit } from './audit';
 import { calls } from './calls';
 import { common } from './common';
+import { desk } from './desk';
 import { doors } from './doors';
 import { errors, fieldErrors } from './errors';
 import { home } from './home';
 import { imports } from './imports';
 import { inbox } from './inbox';
+import { notices } from './notices';
 import { office } from './office';
 import { panel } from './panel';
+import { schedules } from './schedules';
 import { signIn } from './signIn';
 import { stations } from './stations';
 import type { Texts } from './texts';
 
 const TEXTS_BY_FEATURE = {
+  schedules,
+  notices,
+  desk,
+  attachments,
   stations,
   office,
   imports,
@@ -51,14 +59,15 @@ function selectLanguage(languageIndex: 0 | 1) {
   return { translation: Object.fromEntries(features) };
 }
 
-export function createTranslator(language: Language): i18n {
-  const translator = createInstance();
-  translator.init({
-    lng: language,
-    resources: { en: selectLanguage(0), 'zh-TW': selectLanguage(1) },
-    initAsync: false,
-    // Texts are rendered as text, never as HTML.
-    interpolation: { escapeValue: false },
-  });
-  return translator;
+const translator = createInstance();
+translator.init({
+  lng: 'en',
+  resources: { en: selectLanguage(0), 'zh-TW': selectLanguage(1) },
+  initAsync: false,
+  // Texts are rendered as text, never as HTML.
+  interpolation: { escapeValue: false },
+});
+
+export function getTranslateFunction(language: Language) {
+  return translator.getFixedT(language);
 }

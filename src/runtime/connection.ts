@@ -34,6 +34,8 @@ export class Connection {
   private readonly listeners: EventListeners = {
     callState: new Set(),
     topicChanged: new Set(),
+    notification: new Set(),
+    notificationWithdrawn: new Set(),
     doorOpened: new Set(),
   };
   private socket: RealtimeSocket | null = null;

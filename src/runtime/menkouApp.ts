@@ -9,8 +9,9 @@ import { createHttpClient } from '../data/httpClient';
 import { clearOfflineCache } from '../data/offlineCache';
 import { readTokens, writeTokens } from '../data/tokenManager';
 import { ignoreError, toApiError } from '../domain/errors';
+import type { NotificationLink } from '../domain/notifications';
 import type { Platform } from '../domain/platform';
-import { createTranslator } from '../i18n/translator';
+import { createFormatter } from '../i18n/formatter';
 import { createService } from '../infrastructure/services/service';
 import { createPreferences } from './preferences';
 import { openSession, type Session } from './session';
@@ -25,7 +26,10 @@ export class MenkouApp {
   readonly store = createStore<AppStatus>(() => ({ status: 'starting' }));
   readonly platform;
   readonly preferences;
-  readonly translator;
+  /** A tapped notification that the screens have not opened yet. */
+  readonly openedNotification = createStore<{ link: NotificationLink | null }>(() => ({
+    link: null,
+  }));
   private readonly client;
   private readonly auth;
   /** Raised whenever the session closes, so that one still opening is discarded. */
@@ -36,8 +40,7 @@ export class MenkouApp {
     this.client = createHttpClient(platform.serverUrl);
     this.auth = createService(this.client, { ...authEndpoints, ...pairingEndpoints });
     this.preferences = createPreferences(platform);
-    this.translator = createTranslator(this.preferences.store.getState().language);
-    this.preferences.store.subscribe(({ language }) => this.translator.changeLanguage(language));
+    platform.notifier.subscribeToOpen(link => this.openedNotification.setState({ link }));
   }
 
   /** Opens the stored session, if there is one. Also retries a start that failed. */
@@ -112,6 +115,8 @@ export class MenkouApp {
       platform: this.platform,
       client: this.client,
       initialTokens,
+      createFormatter: timezone =>
+        createFormatter(this.preferences.store.getState().language, timezone),
       onSessionEnded: () => this.signOut(),
       onScopeChanged: () => this.replaceSession(() => clearOfflineCache(this.platform.storage)),
     });

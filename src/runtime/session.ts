@@ -6,14 +6,17 @@ import type { Resource } from '../data/resource';
 import { createResourceRegistry } from '../data/resourceRegistry';
 import { createTokenManager } from '../data/tokenManager';
 import type { Platform } from '../domain/platform';
+import type { Formatter } from '../i18n/formatter';
 import { createServices } from '../infrastructure/services/services';
 import { CallController } from './callController';
 import { Connection } from './connection';
+import { startNotifications } from './notifications';
 
 interface SessionParts {
   platform: Platform;
   client: HttpClient;
   initialTokens: SessionTokens;
+  createFormatter(timezone: string): Formatter;
   onSessionEnded(): void;
   /** The session now acts as another member, home or role, so its data no longer applies. */
   onScopeChanged(): void;
@@ -53,6 +56,14 @@ export async function openSession(parts: SessionParts) {
     () => identity.getState().station?.hasVideo ?? false,
   );
 
+  const getFormatter = () => parts.createFormatter(identity.getState().community.timezone);
+  const notifications = startNotifications({
+    platform,
+    connection,
+    getFormatter,
+    fetchPushToken: () => services.account.enablePush({}),
+  });
+
   const unsubscribeIdentity = identityResource.store.subscribe(({ data }, previous) => {
     if (data && getScopeKey(data) !== getScopeKey(initialIdentity)) {
       onScopeChanged();
@@ -69,11 +80,12 @@ export async function openSession(parts: SessionParts) {
     unsubscribeIdentity();
     call.endCall();
     connection.stop();
+    notifications.stop();
     resources.dispose();
     tokens.dispose();
   }
 
-  return { identity, services, resources, connection, call, dispose };
+  return { identity, services, resources, connection, call, notifications, getFormatter, dispose };
 }
 
 export type Session = Awaited<ReturnType<typeof openSession>>;

@@ -103,3 +103,22 @@ export async function fillInputs(page, valuesByLabel) {
     await getInput(page, label).fill(value);
   }
 }
+
+export async function pickHome(page, address) {
+  await getInput(page, /Search, such as/).fill(address);
+  await page.getByRole('radio', { name: address, exact: true }).click();
+}
+
+/** Restarts the app with the server unreachable. Its own files load, as they do on a phone. */
+export async function restartOffline(page, ...cacheKeyParts) {
+  await page.waitForFunction(
+    parts => parts.every(part => Object.keys(localStorage).join().includes(part)),
+    cacheKeyParts,
+  );
+  await page.route(
+    url => !url.pathname.startsWith('/app/'),
+    route => route.abort(),
+  );
+  await page.routeWebSocket(/socket\.io/, socket => socket.close());
+  await page.reload();
+}

@@ -1,7 +1,6 @@
 import type { Language } from '@menkou/contract';
 import type { LoginName } from '../../dev/sample/logins';
 import { createFormatter } from '../../src/i18n/formatter';
-import { createTranslator } from '../../src/i18n/translator';
 
 /** A control to press, found by its role and part of its name. */
 export interface TourStep {
@@ -39,7 +38,7 @@ function createStops(
  * A stop's name starts with its screen's name. A plain string presses a button.
  */
 export function listTourStops(language: Language): TourStop[] {
-  const { t, formatHome } = createFormatter(createTranslator(language).t, language, 'Asia/Taipei');
+  const { t, formatHome } = createFormatter(language, 'Asia/Taipei');
   const intercomTab = selectTab(t('calls.title'));
   const inboxTab = selectTab(t('inbox.title'));
   const accountTab = selectTab(t('account.title'));
@@ -53,12 +52,27 @@ export function listTourStops(language: Language): TourStop[] {
       DoorEvents: [t('doors.title')],
       Inbox: [inboxTab],
       Message: [inboxTab, 'Main gate'],
+      'Inbox-schedule': [t('inbox.kind_scheduled')],
+      'Message-parcel': [t('desk.parcels'), t('inbox.arrived_chilled')],
+      Notices: [t('notices.title')],
+      Notice: [t('notices.title'), '水塔'],
+      'Notice-report': [t('notices.title'), selectTab(t('notices.kind_report')), '收支'],
       Account: [accountTab],
       Devices: [accountTab, t('account.devices')],
       OwnHousehold: [accountTab, t('office.household')],
     }),
+    ...createStops('guard', [], {
+      Desk: [],
+      'Desk-parcels': [selectTab(t('desk.waitingParcels'))],
+      MessageForm: [t('inbox.write')],
+      Log: [selectTab(t('desk.log'))],
+      Parcel: [selectTab(t('desk.waitingParcels')), t('desk.details', { number: 1 })],
+    }),
     ...createStops('admin', [selectTab(t('office.title'))], {
       Office: [],
+      NoticeForm: [t('notices.title'), selectTab(t('notices.kind_report')), t('notices.write')],
+      Schedules: [t('schedules.title')],
+      ScheduleForm: [t('schedules.title'), '資源回收'],
       Households: [t('office.households')],
       Household: [t('office.households'), formatHome({ building: 'A', floor: 2, unit: '1' })],
       HouseholdForm: [t('office.households'), t('office.addHousehold')],

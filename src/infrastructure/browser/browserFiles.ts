@@ -1,4 +1,4 @@
-import type { DocumentKind, Files, PickedFile } from '../../domain/files';
+import type { DocumentKind, Files, Photos, PickedFile } from '../../domain/files';
 
 const ACCEPTED_TYPES: Record<DocumentKind, string> = {
   spreadsheet: '.xlsx,.csv,.tsv,.txt',
@@ -13,6 +13,7 @@ function openFileChooser(options: { accept: string; multiple?: boolean }): Promi
         [...(input.files ?? [])].map(file => ({
           name: file.name,
           sizeBytes: file.size,
+          previewUri: URL.createObjectURL(file),
           formPart: file,
         })),
       );
@@ -28,4 +29,9 @@ export const browserFiles: Files = {
     Object.assign(document.createElement('a'), { href, download: name }).click();
     URL.revokeObjectURL(href);
   },
+};
+
+export const browserPhotos: Photos = {
+  pickPhotos: maxCount =>
+    openFileChooser({ accept: 'image/jpeg,image/png,image/webp', multiple: maxCount > 1 }),
 };

@@ -3,7 +3,10 @@ import { ignoreError } from '../../domain/errors';
 import type { NetworkMonitor, Platform, Unsubscribe } from '../../domain/platform';
 import type { PlatformViews } from '../../domain/views';
 import { createBrowserCallAudio } from './browserCallAudio';
-import { browserFiles } from './browserFiles';
+import { BrowserDateTimeInput } from './BrowserDateTimeInput';
+import { browserFiles, browserPhotos } from './browserFiles';
+import { createBrowserNotifier } from './browserNotifier';
+import { browserPermissions } from './browserPermissions';
 import { createBrowserStorage } from './browserStorage';
 import { BrowserVideoView } from './BrowserVideoView';
 import { createBrowserWebRtc } from './browserWebRtc';
@@ -41,8 +44,14 @@ export function createBrowserPlatform(): Platform {
     webRtc: createBrowserWebRtc(),
     callAudio: createBrowserCallAudio(),
     files: browserFiles,
+    photos: browserPhotos,
+    notifier: createBrowserNotifier(),
+    permissions: browserPermissions,
     keepScreenOn,
   };
 }
 
-export const browserViews: PlatformViews = { VideoView: BrowserVideoView };
+export const browserViews: PlatformViews = {
+  VideoView: BrowserVideoView,
+  DateTimeInput: BrowserDateTimeInput,
+};

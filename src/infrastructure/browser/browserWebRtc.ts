@@ -1,7 +1,7 @@
 import { ignoreError } from '../../domain/errors';
 import { CAMERA_CONSTRAINTS, type Capture, type WebRtc } from '../../domain/webRtc';
 
-async function openCapture(constraints: MediaStreamConstraints): Promise<Capture> {
+export async function openBrowserCapture(constraints: MediaStreamConstraints): Promise<Capture> {
   const stream = await navigator.mediaDevices.getUserMedia(constraints);
   return { stream, close: () => stream.getTracks().forEach(track => track.stop()) };
 }
@@ -9,8 +9,8 @@ async function openCapture(constraints: MediaStreamConstraints): Promise<Capture
 export function createBrowserWebRtc(): WebRtc {
   const speaker = new Audio();
   return {
-    openMicrophone: () => openCapture({ audio: true }),
-    openCamera: () => openCapture({ video: CAMERA_CONSTRAINTS }),
+    openMicrophone: () => openBrowserCapture({ audio: true }),
+    openCamera: () => openBrowserCapture({ video: CAMERA_CONSTRAINTS }),
     createPeerConnection({ onStateChange, onVideo }) {
       const peer = new RTCPeerConnection({ bundlePolicy: 'max-bundle' });
       peer.onconnectionstatechange = () => onStateChange(peer.connectionState);

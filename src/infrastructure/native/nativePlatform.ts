@@ -5,8 +5,12 @@ import type { Platform } from '../../domain/platform';
 import type { PlatformViews } from '../../domain/views';
 import { nativeBiometrics } from './nativeBiometrics';
 import { createNativeCallAudio } from './nativeCallAudio';
+import { NativeDateTimeInput } from './NativeDateTimeInput';
 import { nativeFiles } from './nativeFiles';
 import { createNativeNetwork } from './nativeNetwork';
+import { nativeNotifier } from './nativeNotifier';
+import { nativePermissions } from './nativePermissions';
+import { nativePhotos } from './nativePhotos';
 import { secretStorage, storage } from './nativeStorage';
 import { NativeVideoView } from './NativeVideoView';
 import { nativeWebRtc } from './nativeWebRtc';
@@ -32,6 +36,9 @@ export function createNativePlatform(serverUrl: string): Platform {
     webRtc: nativeWebRtc,
     callAudio: createNativeCallAudio(),
     files: nativeFiles,
+    photos: nativePhotos,
+    notifier: nativeNotifier,
+    permissions: nativePermissions,
     keepScreenOn() {
       InCallManager.setKeepScreenOn(true);
       return () => InCallManager.setKeepScreenOn(false);
@@ -41,4 +48,7 @@ export function createNativePlatform(serverUrl: string): Platform {
   };
 }
 
-export const nativeViews: PlatformViews = { VideoView: NativeVideoView };
+export const nativeViews: PlatformViews = {
+  VideoView: NativeVideoView,
+  DateTimeInput: NativeDateTimeInput,
+};

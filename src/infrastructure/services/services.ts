@@ -15,6 +15,11 @@ export function createServices(client: HttpClient) {
     imports: createService(client, contract.importEndpoints),
     memberships: createService(client, contract.membershipEndpoints),
     stations: createService(client, contract.stationEndpoints),
+    attachments: createService(client, contract.attachmentEndpoints),
+    notices: createService(client, contract.noticeEndpoints),
+    schedules: createService(client, contract.scheduleEndpoints),
+    desk: createService(client, contract.deskEndpoints),
+    overview: createService(client, contract.overviewEndpoints),
   };
 }
 

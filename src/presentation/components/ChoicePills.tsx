@@ -69,10 +69,10 @@ export function ChoicePills<Value>({
 }
 
 const styles = StyleSheet.create({
-  group: { columnGap: space.sm },
+  group: { columnGap: 6 },
   pill: {
     justifyContent: 'center',
-    paddingHorizontal: 14,
+    paddingHorizontal: 10,
     paddingVertical: space.sm,
     borderRadius: corner.pill,
   },

@@ -13,10 +13,19 @@ interface DetailHeaderProps {
   title: string;
   subtitle?: string;
   pill?: PillProps | false | null;
+  body?: string;
   children?: ReactNode;
 }
 
-export function DetailHeader({ icon, tone, title, subtitle, pill, children }: DetailHeaderProps) {
+export function DetailHeader({
+  icon,
+  tone,
+  title,
+  subtitle,
+  pill,
+  body,
+  children,
+}: DetailHeaderProps) {
   return (
     <Card isRaised>
       <Column gap="sm" align="center">
@@ -31,6 +40,7 @@ export function DetailHeader({ icon, tone, title, subtitle, pill, children }: De
         ) : null}
         {pill && <Pill {...pill} />}
       </Column>
+      {body ? <Text selectable>{body}</Text> : null}
       {children}
     </Card>
   );

@@ -12,11 +12,12 @@ const MAX_SUGGESTION_COUNT = 8;
 
 interface HomePickerProps {
   householdId: string | null | undefined;
+  autoFocus?: boolean;
   onChange(householdId: string | null): void;
 }
 
 /** Type part of an address, then tap a suggestion. Enter takes the only match. */
-export function HomePicker({ householdId, onChange }: HomePickerProps) {
+export function HomePicker({ householdId, autoFocus, onChange }: HomePickerProps) {
   const { t, formatHome } = useFormatter();
   const { data: directory } = useResource(useStores().intercom.directory({}));
   const [query, setQuery] = useState('');
@@ -44,6 +45,7 @@ export function HomePicker({ householdId, onChange }: HomePickerProps) {
   return (
     <Column gap="xs">
       <SearchInput
+        autoFocus={autoFocus}
         label={t('calls.search')}
         value={query}
         onChange={setQuery}

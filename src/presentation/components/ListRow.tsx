@@ -23,6 +23,8 @@ export interface ListRowProps {
   accessory?: ReactNode;
   isUnread?: boolean;
   isSelected?: boolean;
+  /** Makes a pressable row a checkbox. */
+  isChecked?: boolean;
   isDisabled?: boolean;
   onPress?(): void;
 }
@@ -40,6 +42,8 @@ export function ListRow({
 }: ListRowProps) {
   const { t } = useFormatter();
   const palette = usePalette();
+  const checkboxIcon =
+    state.isChecked !== undefined && (state.isChecked ? 'check-box' : 'check-box-outline-blank');
   const content = (
     <>
       {icon && <IconCircle icon={icon} tone={tone} size={subtitle ? 'medium' : 'small'} />}
@@ -77,12 +81,17 @@ export function ListRow({
     >
       {state.onPress ? (
         <Touchable
+          role={checkboxIcon ? 'checkbox' : 'button'}
+          aria-checked={state.isChecked}
           disabled={state.isDisabled}
           onPress={() => state.onPress?.()}
           style={styles.content}
         >
           {content}
-          <Icon name={endIcon ?? 'chevron-right'} tone={endIcon ? 'brand' : 'quiet'} />
+          <Icon
+            name={checkboxIcon || endIcon || 'chevron-right'}
+            tone={state.isChecked || endIcon ? 'brand' : 'quiet'}
+          />
         </Touchable>
       ) : (
         <View style={styles.content}>{content}</View>

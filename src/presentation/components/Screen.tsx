@@ -7,8 +7,8 @@ import { OfflineBanner } from './OfflineBanner';
 import { ScreenHeader, type ScreenHeaderProps } from './ScreenHeader';
 
 interface ScreenProps extends ScreenHeaderProps {
-  /** `page` and `dashboard` scroll inside a margin. `list` leaves scrolling to its children. */
-  layout?: 'page' | 'dashboard' | 'list';
+  /** `page` and `dashboard` scroll inside a margin. `list` and `full` leave that to their children. */
+  layout?: 'page' | 'dashboard' | 'list' | 'full';
   children: ReactNode;
 }
 
@@ -21,8 +21,8 @@ export function Screen({ layout = 'page', children, ...header }: ScreenProps) {
     >
       <ScreenHeader {...header} />
       {!isDetailPane && <OfflineBanner />}
-      {layout === 'list' ? (
-        <View style={[styles.content, styles.list]}>{children}</View>
+      {layout === 'list' || layout === 'full' ? (
+        <View style={[styles.content, styles[layout]]}>{children}</View>
       ) : (
         <ScrollView
           tabIndex={0}
@@ -42,5 +42,6 @@ const styles = StyleSheet.create({
   margin: { padding: space.md, paddingBottom: space.xl, gap: space.md },
   page: { maxWidth: READABLE_WIDTH },
   dashboard: { maxWidth: 1280 },
+  full: { flex: 1 },
   list: { flex: 1, maxWidth: 840 },
 });

@@ -1,9 +1,10 @@
-import { useContext, type ReactNode } from 'react';
-import { KeyboardAvoidingView, Modal, Pressable, ScrollView, StyleSheet, View } from 'react-native';
+import type { ReactNode } from 'react';
+import { KeyboardAvoidingView, Pressable, ScrollView, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { corner, space } from '../constants/theme';
 import { useIsWide } from '../hooks/useIsWide';
-import { IsCoveredContext, useFormatter, usePalette } from '../providers/contexts';
+import { useFormatter, usePalette } from '../providers/contexts';
+import { AppModal } from './AppModal';
 import { IconButton } from './IconButton';
 import { Column, Row } from './Stack';
 import { Text } from './Text';
@@ -22,17 +23,8 @@ export function Sheet({ title, onClose, hasList, children }: SheetProps) {
   const palette = usePalette();
   const insets = useSafeAreaInsets();
   const isWide = useIsWide();
-  // A Modal draws above everything, so it has to hide for the call screen and the lock.
-  const isCovered = useContext(IsCoveredContext);
   return (
-    <Modal
-      aria-label={title}
-      visible={!isCovered}
-      transparent
-      statusBarTranslucent
-      onRequestClose={onClose}
-      supportedOrientations={['portrait', 'landscape']}
-    >
+    <AppModal label={title} onClose={onClose}>
       <KeyboardAvoidingView
         behavior="padding"
         style={[
@@ -67,7 +59,7 @@ export function Sheet({ title, onClose, hasList, children }: SheetProps) {
           )}
         </View>
       </KeyboardAvoidingView>
-    </Modal>
+    </AppModal>
   );
 }
 

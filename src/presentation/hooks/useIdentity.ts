@@ -13,3 +13,7 @@ export function useMember(): Membership {
   }
   return member;
 }
+
+export function useIsAdmin(): boolean {
+  return useMember().role === 'admin';
+}

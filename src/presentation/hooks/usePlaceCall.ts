@@ -13,7 +13,7 @@ export function usePlaceCall() {
   async function offerMicrophoneSettings(): Promise<void> {
     const isConfirmed = await askConfirmation({
       title: t('errors.microphoneDenied'),
-      message: openSystemSettings ? undefined : t('calls.browserMicrophoneHint'),
+      message: openSystemSettings ? undefined : t('common.browserSettingsHint'),
       confirmLabel: t(openSystemSettings ? 'common.openSettings' : 'common.close'),
     });
     if (isConfirmed) {

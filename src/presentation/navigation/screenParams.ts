@@ -1,4 +1,13 @@
-import type { Home, ImportKind, Member, MessageKind, StationSettings } from '@menkou/contract';
+import type {
+  Home,
+  ImportKind,
+  Member,
+  MessageKind,
+  Notice,
+  NoticeKind,
+  Schedule,
+  StationSettings,
+} from '@menkou/contract';
 
 interface ById {
   id: string;
@@ -28,6 +37,15 @@ export type ScreenParams = {
   StationForm: { station?: StationSettings };
   RelayForm: { station: StationSettings };
   Import: { kind: ImportKind };
+  Notices: undefined;
+  Notice: ById;
+  NoticeForm: { kind: NoticeKind; notice?: Notice };
+  Schedules: undefined;
+  ScheduleForm: { schedule?: Schedule };
+  MessageForm: undefined;
+  Desk: undefined;
+  Log: undefined;
+  Parcel: ById;
 };
 
 export type ScreenName = keyof ScreenParams;
@@ -41,4 +59,4 @@ export type DetailScreenName = {
 }[ScreenName];
 
 /** The screens that are the root of a tab. */
-export type TabRootName = 'Home' | 'Intercom' | 'Inbox' | 'Office' | 'Account';
+export type TabRootName = 'Home' | 'Intercom' | 'Inbox' | 'Office' | 'Desk' | 'Log' | 'Account';

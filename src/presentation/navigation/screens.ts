@@ -1,6 +1,9 @@
 import type { ComponentType } from 'react';
 import { AccountScreen } from '../screens/account/AccountScreen';
 import { DevicesScreen } from '../screens/account/DevicesScreen';
+import { DeskScreen } from '../screens/desk/DeskScreen';
+import { LogScreen } from '../screens/desk/LogScreen';
+import { ParcelScreen } from '../screens/desk/ParcelScreen';
 import { DoorEventsScreen } from '../screens/doors/DoorEventsScreen';
 import { HomeScreen } from '../screens/home/HomeScreen';
 import { HouseholdFormScreen } from '../screens/households/HouseholdFormScreen';
@@ -12,11 +15,17 @@ import { MembersScreen } from '../screens/households/MembersScreen';
 import { OwnHouseholdScreen } from '../screens/households/OwnHouseholdScreen';
 import { ImportScreen } from '../screens/imports/ImportScreen';
 import { InboxScreen } from '../screens/inbox/InboxScreen';
+import { MessageFormScreen } from '../screens/inbox/MessageFormScreen';
 import { MessageScreen } from '../screens/inbox/MessageScreen';
 import { IntercomScreen } from '../screens/intercom/IntercomScreen';
+import { NoticeFormScreen } from '../screens/notices/NoticeFormScreen';
+import { NoticeScreen } from '../screens/notices/NoticeScreen';
+import { NoticesScreen } from '../screens/notices/NoticesScreen';
 import { AuditLogScreen } from '../screens/office/AuditLogScreen';
 import { CommunityFormScreen } from '../screens/office/CommunityFormScreen';
 import { OfficeScreen } from '../screens/office/OfficeScreen';
+import { ScheduleFormScreen } from '../screens/schedules/ScheduleFormScreen';
+import { SchedulesScreen } from '../screens/schedules/SchedulesScreen';
 import { RelayFormScreen } from '../screens/stations/RelayFormScreen';
 import { StationFormScreen } from '../screens/stations/StationFormScreen';
 import { StationScreen } from '../screens/stations/StationScreen';
@@ -46,4 +55,13 @@ export const SCREENS: { [Name in ScreenName]: ComponentType<ScreenProps<Name>> }
   StationForm: StationFormScreen,
   RelayForm: RelayFormScreen,
   Import: ImportScreen,
+  Notices: NoticesScreen,
+  Notice: NoticeScreen,
+  NoticeForm: NoticeFormScreen,
+  Schedules: SchedulesScreen,
+  ScheduleForm: ScheduleFormScreen,
+  MessageForm: MessageFormScreen,
+  Desk: DeskScreen,
+  Log: LogScreen,
+  Parcel: ParcelScreen,
 };

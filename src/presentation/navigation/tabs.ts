@@ -8,11 +8,13 @@ export const TABS: Record<TabRootName, { icon: IconName; labelKey: ParseKeys }> 
   Intercom: { icon: 'phone-in-talk', labelKey: 'calls.title' },
   Inbox: { icon: 'inbox', labelKey: 'inbox.title' },
   Office: { icon: 'business-center', labelKey: 'office.title' },
+  Desk: { icon: 'support-agent', labelKey: 'desk.title' },
+  Log: { icon: 'history', labelKey: 'desk.log' },
   Account: { icon: 'person', labelKey: 'account.title' },
 };
 
-export const TABS_BY_ROLE: Record<MemberRole, TabRootName[]> = {
+export const TABS_BY_ROLE: Record<MemberRole, [TabRootName, ...TabRootName[]]> = {
   resident: ['Home', 'Intercom', 'Inbox', 'Account'],
   admin: ['Home', 'Intercom', 'Inbox', 'Office', 'Account'],
-  guard: ['Intercom', 'Account'],
+  guard: ['Desk', 'Intercom', 'Log', 'Account'],
 };

@@ -16,11 +16,8 @@ export function FormatterProvider({
   language: override,
   children,
 }: FormatterProviderProps) {
-  const { translator, preferences } = useMenkouApp();
+  const { preferences } = useMenkouApp();
   const language = useStore(preferences.store, state => override ?? state.language);
-  const formatter = useMemo(
-    () => createFormatter(translator.getFixedT(language), language, timezone),
-    [translator, language, timezone],
-  );
+  const formatter = useMemo(() => createFormatter(language, timezone), [language, timezone]);
   return <FormatterContext value={formatter}>{children}</FormatterContext>;
 }

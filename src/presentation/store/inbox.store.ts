@@ -5,6 +5,7 @@ export function createInboxStore({ services: { inbox }, resources }: Session) {
     ...inbox,
     messages: resources.defineResource(inbox.listMessages, { isOffline: true }),
     message: resources.defineResource(inbox.getMessage, { listedBy: inbox.listMessages }),
+    recipients: resources.defineResource(inbox.listRecipients),
     unreadCounts: resources.defineResource(inbox.getUnreadCounts, { isOffline: true }),
   };
 }

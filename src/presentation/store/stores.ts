@@ -1,10 +1,15 @@
 import type { Session } from '../../runtime/session';
 import { createAccountStore } from './account.store';
+import { createAttachmentsStore } from './attachments.store';
+import { createDeskStore } from './desk.store';
 import { createDoorsStore } from './doors.store';
 import { createHouseholdsStore } from './households.store';
 import { createInboxStore } from './inbox.store';
 import { createIntercomStore } from './intercom.store';
+import { createNoticesStore } from './notices.store';
 import { createOfficeStore } from './office.store';
+import { createOverviewStore } from './overview.store';
+import { createSchedulesStore } from './schedules.store';
 
 /** Each feature's resources (zustand stores of server data) and actions, for one session. */
 export function createStores(session: Session) {
@@ -15,6 +20,11 @@ export function createStores(session: Session) {
     intercom: createIntercomStore(session),
     households: createHouseholdsStore(session),
     office: createOfficeStore(session),
+    attachments: createAttachmentsStore(session),
+    notices: createNoticesStore(session),
+    schedules: createSchedulesStore(session),
+    desk: createDeskStore(session),
+    overview: createOverviewStore(session),
   };
 }
 

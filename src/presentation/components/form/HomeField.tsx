@@ -4,13 +4,16 @@ import { HomePicker } from '../HomePicker';
 import { CustomField } from './CustomField';
 import type { BoundFieldProps } from './Field';
 
-export function HomeField<Values extends FieldValues>(
-  field: Omit<BoundFieldProps<Values>, 'label'>,
-) {
+export function HomeField<Values extends FieldValues>({
+  autoFocus,
+  ...field
+}: Omit<BoundFieldProps<Values>, 'label'> & { autoFocus?: boolean }) {
   const { t } = useFormatter();
   return (
     <CustomField {...field} label={t('office.home')}>
-      {(value, onChange) => <HomePicker householdId={value} onChange={onChange} />}
+      {(value, onChange) => (
+        <HomePicker autoFocus={autoFocus} householdId={value} onChange={onChange} />
+      )}
     </CustomField>
   );
 }

@@ -25,7 +25,7 @@ export function CallNotices() {
               onPress={openSystemSettings}
             />
           ) : (
-            <Text tone="warning">{t('calls.browserMicrophoneHint')}</Text>
+            <Text tone="warning">{t('common.browserSettingsHint')}</Text>
           )}
         </Banner>
       )}

@@ -1,7 +1,10 @@
-import type { DoorEvent } from '@menkou/contract';
+import type { DoorEvent, LogFilter } from '@menkou/contract';
 import { joinDetails } from '../../../i18n/formatter';
 import { ListRow } from '../../components/ListRow';
-import { useFormatter } from '../../providers/contexts';
+import { Padded } from '../../components/Padded';
+import { ResourceList } from '../../components/ResourceList';
+import { useFormatter, useStores } from '../../providers/contexts';
+import { StationRows } from './StationRows';
 
 const EVENT_STYLES = {
   event_ring: { icon: 'doorbell', tone: 'warning' },
@@ -15,7 +18,7 @@ interface DoorEventRowProps {
   event: DoorEvent;
 }
 
-export function DoorEventRow({ event }: DoorEventRowProps) {
+function DoorEventRow({ event }: DoorEventRowProps) {
   const { t, formatHome, formatInstant } = useFormatter();
   const variant =
     event.type === 'unlock'
@@ -30,6 +33,29 @@ export function DoorEventRow({ event }: DoorEventRowProps) {
         event.stationLabel,
         event.home && formatHome(event.home),
       )}
+    />
+  );
+}
+
+interface DoorEventListProps {
+  /** Without a filter, the list starts with each door and its Unlock button. */
+  filter?: Partial<LogFilter>;
+}
+
+export function DoorEventList({ filter }: DoorEventListProps) {
+  const { t } = useFormatter();
+  return (
+    <ResourceList
+      resource={useStores().doors.events(filter ?? {})}
+      header={
+        filter ? null : (
+          <Padded>
+            <StationRows />
+          </Padded>
+        )
+      }
+      renderRow={event => <DoorEventRow event={event} />}
+      empty={{ icon: 'sensor-door', title: t('doors.noEvents'), hint: t('doors.noEventsHint') }}
     />
   );
 }

@@ -1,32 +1,76 @@
-import { Grid } from '../../components/Grid';
+import type { HomeOverview } from '@menkou/contract';
+import { Banner } from '../../components/Banner';
+import { ListRow } from '../../components/ListRow';
+import { ResourceView } from '../../components/ResourceView';
+import { RowGroup } from '../../components/RowGroup';
 import { Screen } from '../../components/Screen';
 import { Section } from '../../components/Section';
-import { Tile } from '../../components/Tile';
+import { TwoColumns } from '../../components/TwoColumns';
+import { useResource } from '../../hooks/useResource';
 import { useScreenNavigation } from '../../navigation/navigation';
-import { useFormatter } from '../../providers/contexts';
+import { useFormatter, useStores } from '../../providers/contexts';
+import { NoticeRow } from '../notices/NoticeRow';
 import { HomeHeader } from './HomeHeader';
+import { HomeTiles } from './HomeTiles';
+import { RingWarning } from './RingWarning';
+import { UnreadSummary } from './UnreadSummary';
+
+function HomeNews({ overview }: { overview: HomeOverview }) {
+  const { t } = useFormatter();
+  const { navigate } = useScreenNavigation();
+  return (
+    <>
+      <Section
+        title={t('home.latestNotices')}
+        link={{ label: t('home.seeAll'), onPress: () => navigate('Notices') }}
+      >
+        <RowGroup>
+          {overview.latestNotices.map(notice => (
+            <NoticeRow
+              key={notice.id}
+              notice={notice}
+              onPress={() => navigate('Notice', { id: notice.id })}
+            />
+          ))}
+          {overview.latestNotices.length === 0 && (
+            <ListRow icon="campaign" tone="neutral" title={t('notices.empty')} />
+          )}
+        </RowGroup>
+      </Section>
+    </>
+  );
+}
+
+function HomeSummary({ overview }: { overview: HomeOverview }) {
+  const { t } = useFormatter();
+  const { personal, visitor, parcel } = overview.unreadCounts;
+  const waitingCount = personal + visitor + parcel + overview.waitingParcelCount;
+  return (
+    <>
+      {waitingCount === 0 && <Banner tone="good" text={t('home.nothingWaiting')} />}
+      <UnreadSummary counts={overview.unreadCounts} />
+    </>
+  );
+}
 
 export function HomeScreen() {
   const { t } = useFormatter();
-  const navigation = useScreenNavigation();
+  const resource = useStores().overview.home({});
+  const { data } = useResource(resource);
   return (
-    <Screen title={t('home.title')} customHeader={<HomeHeader />}>
-      <Section title={t('home.services')}>
-        <Grid columnCount={4}>
-          <Tile
-            icon="phone-in-talk"
-            tone="brand"
-            label={t('calls.title')}
-            onPress={() => navigation.navigate('IntercomTab')}
-          />
-          <Tile
-            icon="sensor-door"
-            tone="good"
-            label={t('doors.title')}
-            onPress={() => navigation.navigate('DoorEvents')}
-          />
-        </Grid>
-      </Section>
+    <Screen title={t('home.title')} customHeader={<HomeHeader />} layout="dashboard">
+      <TwoColumns
+        first={
+          <>
+            <RingWarning />
+            <ResourceView resource={resource}>
+              {overview => <HomeSummary overview={overview} />}
+            </ResourceView>
+            <HomeTiles />
+          </>
+        }
+        second={data && <HomeNews overview={data} />}
+      />
     </Screen>
   );
 }

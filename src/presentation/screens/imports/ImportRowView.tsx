@@ -1,5 +1,5 @@
 import type { ImportRow, RowOutcome, RowReason } from '@menkou/contract';
-import { Switch } from 'react-native';
+import { toggleItem } from '../../../domain/toggleItem';
 import { joinDetails } from '../../../i18n/formatter';
 import { ListRow } from '../../components/ListRow';
 import type { Tone } from '../../constants/theme';
@@ -25,19 +25,12 @@ interface ImportRowViewProps {
 export function ImportRowView({ row, pending, onChange }: ImportRowViewProps) {
   const { t, formatHome } = useFormatter();
   const { rowNumber, cell, reasons, outcome } = row;
-  const otherApprovedRows = pending.approvedRows.filter(approved => approved !== rowNumber);
-  const approvalSwitch = (
-    <Switch
-      aria-label={t('imports.approveRow', { number: rowNumber })}
-      value={pending.approvedRows.includes(rowNumber)}
-      onValueChange={isOn =>
-        onChange({
-          ...pending,
-          approvedRows: isOn ? [...otherApprovedRows, rowNumber] : otherApprovedRows,
-        })
-      }
-    />
-  );
+  const isApprovable = reasons.some(reason => APPROVABLE_REASONS.includes(reason));
+  const checkbox = isApprovable && {
+    isChecked: pending.approvedRows.includes(rowNumber),
+    onPress: () =>
+      onChange({ ...pending, approvedRows: toggleItem(pending.approvedRows, rowNumber) }),
+  };
   return (
     <ListRow
       title={joinDetails(
@@ -51,7 +44,7 @@ export function ImportRowView({ row, pending, onChange }: ImportRowViewProps) {
         ...reasons.map(reason => t(`imports.reason_${reason}`)),
       )}
       pill={{ tone: OUTCOME_TONES[outcome], label: t(`imports.outcome_${outcome}`) }}
-      accessory={reasons.some(reason => APPROVABLE_REASONS.includes(reason)) && approvalSwitch}
+      {...checkbox}
     />
   );
 }

@@ -1,14 +1,16 @@
 import { getCallBackTarget, type Message, type Party } from '@menkou/contract';
+import { joinDetails } from '../../../i18n/formatter';
 import { getMessageText } from '../../../i18n/messageText';
 import { Button } from '../../components/Button';
 import { DetailHeader } from '../../components/DetailHeader';
-import { ResourceView } from '../../components/ResourceView';
-import { Screen } from '../../components/Screen';
+import { DetailScreen } from '../../components/DetailScreen';
 import { useMarkRead } from '../../hooks/useMarkRead';
 import { useOfflineReason } from '../../hooks/useOfflineReason';
 import { usePlaceCall } from '../../hooks/usePlaceCall';
 import type { ScreenProps } from '../../navigation/screenParams';
 import { useFormatter, useStores } from '../../providers/contexts';
+import { ParcelDetails } from '../desk/ParcelDetails';
+import { getMessageStyle } from './messageStyles';
 
 function CallBackButton({ peer }: { peer: Party }) {
   const { t } = useFormatter();
@@ -29,16 +31,24 @@ function CallBackButton({ peer }: { peer: Party }) {
 
 function MessageDetail({ message }: { message: Message }) {
   const formatter = useFormatter();
+  const { content, createdAt } = message;
   useMarkRead(message, useStores().inbox.markMessageRead);
+  if (content.type === 'parcel') {
+    return <ParcelDetails parcel={content.parcel} />;
+  }
+  const { title, body } = getMessageText(formatter, content);
   return (
     <>
       <DetailHeader
-        icon="phone-missed"
-        tone="danger"
-        title={getMessageText(formatter, message.content).title}
-        subtitle={formatter.formatInstant(message.createdAt)}
+        {...getMessageStyle(message)}
+        title={title}
+        subtitle={joinDetails(
+          content.type === 'text' && content.senderName,
+          formatter.formatInstant(createdAt),
+        )}
+        body={body}
       />
-      <CallBackButton peer={message.content.peer} />
+      {'peer' in content && <CallBackButton peer={content.peer} />}
     </>
   );
 }
@@ -46,10 +56,8 @@ function MessageDetail({ message }: { message: Message }) {
 export function MessageScreen({ id }: ScreenProps<'Message'>) {
   const { t } = useFormatter();
   return (
-    <Screen title={t('inbox.title')}>
-      <ResourceView resource={useStores().inbox.message({ id })}>
-        {message => <MessageDetail message={message} />}
-      </ResourceView>
-    </Screen>
+    <DetailScreen title={t('inbox.title')} resource={useStores().inbox.message({ id })}>
+      {message => <MessageDetail message={message} />}
+    </DetailScreen>
   );
 }

@@ -2,7 +2,7 @@ import { useState } from 'react';
 import { FilterBar } from '../../components/FilterBar';
 import { Screen } from '../../components/Screen';
 import { useFormatter } from '../../providers/contexts';
-import { DoorList } from '../doors/DoorEventsScreen';
+import { DoorEventList } from '../doors/DoorEventList';
 import { CallDirectory } from './CallDirectory';
 import { RecentCalls } from './RecentCalls';
 
@@ -19,7 +19,7 @@ export function IntercomScreen() {
       <FilterBar choices={choices} value={tab} onChange={setTab} />
       {tab === 'directory' && <CallDirectory />}
       {tab === 'recent' && <RecentCalls />}
-      {tab === 'doors' && <DoorList />}
+      {tab === 'doors' && <DoorEventList />}
     </Screen>
   );
 }

@@ -8,6 +8,38 @@ export function OfficeTiles() {
   const { navigate } = useScreenNavigation();
   return (
     <>
+      <TileSection title={t('office.daily')}>
+        <Tile
+          icon="campaign"
+          tone="danger"
+          label={t('notices.title')}
+          onPress={() => navigate('Notices')}
+        />
+        <Tile
+          icon="event-repeat"
+          tone="info"
+          label={t('schedules.title')}
+          onPress={() => navigate('Schedules')}
+        />
+        <Tile
+          icon="forward-to-inbox"
+          tone="brand"
+          label={t('inbox.write')}
+          onPress={() => navigate('MessageForm')}
+        />
+        <Tile
+          icon="support-agent"
+          tone="warning"
+          label={t('desk.title')}
+          onPress={() => navigate('Desk')}
+        />
+        <Tile
+          icon="manage-search"
+          tone="neutral"
+          label={t('desk.log')}
+          onPress={() => navigate('Log')}
+        />
+      </TileSection>
       <TileSection title={t('office.people')}>
         <Tile
           icon="apartment"

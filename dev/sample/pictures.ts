@@ -1,0 +1,21 @@
+import sharp from 'sharp';
+import { createUpload, type ApiDevice } from '../apiDevice';
+
+function renderPicture(width: number, height: number, shapes: string): Promise<Buffer> {
+  const svg = `<svg xmlns="http://www.w3.org/2000/svg" width="${width}" height="${height}" font-family="sans-serif">${shapes}</svg>`;
+  return sharp(Buffer.from(svg)).png().toBuffer();
+}
+
+export const drawParcel = () =>
+  renderPicture(
+    800,
+    600,
+    `<path fill="#E7E5E4" d="M0 0h800v600H0z"/><path fill="#A8A29E" d="M0 440h800v160H0z"/>
+     <path fill="#D6A05C" d="M190 220h340v270H190z"/><path fill="#B9823F" d="M530 220l90-70v270l-90 70z"/>
+     <path fill="#E8BC7F" d="M190 220l90-70h340l-90 70z"/><path fill="#FDE68A" d="M335 300v-80l90-70h50l-90 70v80z"/>
+     <path fill="#FFFFFF" d="M220 370h150v90H220z"/><path stroke="#1E293B" stroke-width="44" stroke-dasharray="4 5 9 4 3 6" d="M234 415h122"/>`,
+  );
+
+export async function uploadPicture(device: ApiDevice, picture: Promise<Buffer>): Promise<string> {
+  return (await device.api.uploadAttachment({}, { file: createUpload(await picture) })).id;
+}

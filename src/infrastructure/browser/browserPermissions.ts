@@ -1,0 +1,19 @@
+import type { RingPermissions } from '../../domain/permissions';
+import { openBrowserCapture } from './browserWebRtc';
+
+async function isGranted(name: PermissionName): Promise<boolean> {
+  return (await navigator.permissions.query({ name })).state === 'granted';
+}
+
+export const browserPermissions: RingPermissions = {
+  notifications: {
+    isGranted: () => isGranted('notifications'),
+    async request() {
+      await Notification.requestPermission();
+    },
+  },
+  microphone: {
+    isGranted: () => isGranted('microphone'),
+    request: async () => (await openBrowserCapture({ audio: true })).close(),
+  },
+};

@@ -76,3 +76,10 @@ export const fileSchema = z.object({
 export type FileReply = z.infer<typeof fileSchema>;
 
 export const MAX_UPLOAD_BYTES = 5 * 1024 * 1024;
+
+/** A calendar month in the community's time zone, `YYYY-MM`. */
+export const periodSchema = z.string().regex(/^2\d{3}-(0[1-9]|1[0-2])$/);
+export const byPeriodSchema = z.object({ period: periodSchema });
+
+/** How many homes an action reached. */
+export const homeCountSchema = z.object({ homeCount: z.number() });

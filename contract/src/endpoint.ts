@@ -27,7 +27,10 @@ export type Topic =
   | 'notices'
   | 'schedules'
   | 'parcels'
-  | 'visitors';
+  | 'visitors'
+  | 'votes'
+  | 'gas'
+  | 'issues';
 
 export interface Endpoint {
   method: 'GET' | 'POST' | 'PUT' | 'PATCH' | 'DELETE';

@@ -3,15 +3,18 @@ import { auditEndpoints } from './audit';
 import { callEndpoints } from './calls';
 import { deskEndpoints } from './desk';
 import { doorEndpoints } from './doors';
+import { gasEndpoints } from './gas';
 import { directoryEndpoints } from './homes';
 import { householdEndpoints, membershipEndpoints } from './households';
 import { importEndpoints } from './imports';
 import { inboxEndpoints } from './inbox';
+import { issueEndpoints } from './issues';
 import { noticeEndpoints } from './notices';
 import { overviewEndpoints } from './overview';
 import { scheduleEndpoints } from './schedules';
 import { accountEndpoints, authEndpoints, pairingEndpoints } from './sessions';
 import { stationEndpoints } from './stations';
+import { voteEndpoints } from './votes';
 
 /** Every REST endpoint, by name. The server must have a handler for each. */
 export const endpoints = {
@@ -32,4 +35,7 @@ export const endpoints = {
   ...scheduleEndpoints,
   ...deskEndpoints,
   ...overviewEndpoints,
+  ...voteEndpoints,
+  ...gasEndpoints,
+  ...issueEndpoints,
 };

@@ -57,6 +57,14 @@ export const ERRORS = {
   ],
   unreadablePdf: [400, 'That file is not a PDF'],
   parcelCollected: [403, 'That parcel has already been collected'],
+
+  voteNotOpen: [403, 'This vote has not opened yet'],
+  voteClosed: [403, 'This vote has closed'],
+  voteFixed: [403, 'Once a vote opens, only its deadline can be extended'],
+  notVoter: [403, 'Only your household’s voter can vote'],
+  noVoter: [403, 'Your home has no voter — contact your community office'],
+  periodEnded: [403, 'This month is no longer open for readings'],
+  readingLower: [403, 'This is lower than the last reading — meter replaced?'],
 } as const satisfies Record<string, readonly [number, string]>;
 
 export type ErrorCode = keyof typeof ERRORS;
@@ -70,6 +78,8 @@ export const FIELD_ERROR_CODES = [
   'invalidEmail',
   'invalidFloor',
   'invalidCoordinates',
+  'closesTooEarly',
+  'invalidReading',
 ] as const;
 
 export type FieldErrorCode = (typeof FIELD_ERROR_CODES)[number];

@@ -13,6 +13,8 @@ import {
 } from './common';
 import { parcelSchema } from './desk';
 import { MEMBERS, STAFF, type EndpointGroup } from './endpoint';
+import { homeSchema } from './homes';
+import { issueStatusSchema } from './issues';
 
 export const messageKindSchema = z.enum(['personal', 'visitor', 'parcel', 'scheduled']);
 export type MessageKind = z.infer<typeof messageKindSchema>;
@@ -27,6 +29,20 @@ const messageContentSchema = z.discriminatedUnion('type', [
   }),
   z.object({ type: z.literal('visitor'), name: z.string(), purpose: z.string() }),
   z.object({ type: z.literal('parcel'), parcel: parcelSchema }),
+  z.object({
+    type: z.literal('vote'),
+    event: z.enum(['opened', 'extended', 'reminder']),
+    voteId: idSchema,
+    title: z.string(),
+  }),
+  z.object({ type: z.literal('gasReminder'), period: z.string() }),
+  z.object({
+    type: z.literal('issue'),
+    issueId: idSchema,
+    status: issueStatusSchema,
+    home: homeSchema,
+    excerpt: z.string(),
+  }),
   z.object({ type: z.literal('missedCall'), peer: partySchema }),
   z.object({ type: z.literal('unansweredCall'), peer: partySchema }),
 ]);

@@ -1,16 +1,28 @@
 import { z } from 'zod';
 import { emptySchema } from './common';
-import { RESIDENTS_AND_ADMINS, type EndpointGroup } from './endpoint';
+import { ADMINS, RESIDENTS_AND_ADMINS, type EndpointGroup } from './endpoint';
 import { unreadCountsSchema } from './inbox';
 import { noticeSummarySchema } from './notices';
+import { voteSummarySchema } from './votes';
 
 const homeOverviewSchema = z.object({
   unreadCounts: unreadCountsSchema,
   waitingParcelCount: z.number(),
+  openVotes: z.array(voteSummarySchema),
   latestNotices: z.array(noticeSummarySchema),
 });
 
 export type HomeOverview = z.infer<typeof homeOverviewSchema>;
+
+const officeOverviewSchema = z.object({
+  hasHouseholds: z.boolean(),
+  openIssueCount: z.number(),
+  openVoteCount: z.number(),
+  missingReadingCount: z.number(),
+  offlineStationCount: z.number(),
+});
+
+export type OfficeOverview = z.infer<typeof officeOverviewSchema>;
 
 export const overviewEndpoints = {
   getHomeOverview: {
@@ -19,6 +31,14 @@ export const overviewEndpoints = {
     access: RESIDENTS_AND_ADMINS,
     input: emptySchema,
     output: homeOverviewSchema,
-    topics: ['inbox', 'notices'],
+    topics: ['inbox', 'notices', 'votes'],
+  },
+  getOfficeOverview: {
+    method: 'GET',
+    path: '/office',
+    access: ADMINS,
+    input: emptySchema,
+    output: officeOverviewSchema,
+    topics: ['households', 'issues', 'votes', 'gas', 'stations'],
   },
 } satisfies EndpointGroup;

@@ -68,3 +68,11 @@ export function isTimeZone(timeZone: string): boolean {
     return false;
   }
 }
+
+export function toLocalPeriod(instant: string | number, timeZone: string): string {
+  return toLocalTime(instant, timeZone).format('YYYY-MM');
+}
+
+export function addMonths(period: string, monthCount: number): string {
+  return parseDay(period).add(monthCount, 'month').format('YYYY-MM');
+}

@@ -12,13 +12,17 @@ import { createDoorCommands, createDoorRoutes } from './features/doors/doors.rou
 import { createStationPresenceListener } from './features/doors/stationPresence';
 import { createStationRoutes } from './features/doors/stations.routes';
 import { createUnlockService } from './features/doors/unlock.service';
+import { createGasRoutes } from './features/gas/gas.routes';
 import { createDirectoryRoutes } from './features/households/directory.routes';
 import { createHouseholdRoutes } from './features/households/households.routes';
 import { createInboxRoutes } from './features/inbox/inbox.routes';
+import { createIssueRoutes } from './features/issues/issues.routes';
 import { createNoticeRoutes } from './features/notices/notices.routes';
 import { createScheduleRoutes } from './features/schedules/schedules.routes';
 import { sendDueSchedules } from './features/schedules/schedules.service';
 import { createAccountRoutes, createAuthRoutes } from './features/sessions/sessions.routes';
+import { createVoteRoutes } from './features/votes/votes.routes';
+import { advanceVotes } from './features/votes/votes.service';
 import type { Routes } from './http/routes';
 import { startJobs } from './jobs';
 import type { MediaServer } from './media/media';
@@ -52,12 +56,18 @@ export function createApplication(context: Context, media: MediaServer) {
     ...createScheduleRoutes(context),
     ...createDeskRoutes(context),
     ...createOverviewRoutes(context),
+    ...createVoteRoutes(context),
+    ...createGasRoutes(context),
+    ...createIssueRoutes(context),
   };
   const handlers: CommandHandlers<SocketCommands> = {
     ...createCallCommands(context, calls),
     ...createDoorCommands(doorCalls, unlocks),
   };
-  const stopJobs = startJobs(context, [{ intervalMs: SECOND_MS, run: sendDueSchedules }]);
+  const stopJobs = startJobs(context, [
+    { intervalMs: SECOND_MS, run: sendDueSchedules },
+    { intervalMs: SECOND_MS, run: advanceVotes },
+  ]);
 
   return {
     routes,

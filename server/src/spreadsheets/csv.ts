@@ -39,7 +39,10 @@ export function readCsv(file: Buffer, maxRowCount: number): Sheet {
 }
 
 /** A CSV file for Excel: UTF-8 with a byte order mark, and no cell that can run as a formula. */
-export function createCsvFile(name: string, rows: (string | number | null)[][]): FileReply {
+export function createCsvFile(
+  name: string,
+  rows: (string | number | null | undefined)[][],
+): FileReply {
   const text = Papa.unparse(rows, { escapeFormulae: /^\s*[=+\-@＝＋－＠]|^[\t\r]/ });
   return { name: `${name}.csv`, mediaType: 'text/csv', bytes: Buffer.from(`\uFEFF${text}\r\n`) };
 }

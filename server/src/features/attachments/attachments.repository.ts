@@ -91,3 +91,11 @@ export function setAttachments(
 export function deleteAttachments(db: Database, recordId: string): void {
   db.run('DELETE FROM attachments WHERE record_id = @recordId', { recordId });
 }
+
+export function listAttachmentIds(db: Database, recordId: string): string[] {
+  const rows = db.selectAll<{ id: string }>(
+    'SELECT id FROM attachments WHERE record_id = @recordId ORDER BY rowid',
+    { recordId },
+  );
+  return rows.map(row => row.id);
+}

@@ -1,7 +1,7 @@
 import type { MemberActor } from '../../actor';
 import { getTimestamp } from '../../clock';
 import type { Context } from '../../context';
-import { listGuardIds } from '../households/members.repository';
+import { listStaffIds } from '../households/members.repository';
 import { sendMessage, type MessageAudience } from '../inbox/inbox.service';
 import type { Call } from './call';
 import { insertCall, markCallAnswered, markCallFinished } from './calls.repository';
@@ -24,7 +24,7 @@ function writeHistory(
 
 function listCalleeInboxes({ db }: Context, { to: { audience } }: Call): MessageAudience[] {
   if (audience.type === 'guards') {
-    return listGuardIds(db, audience.id).map(id => ({ type: 'member', id }));
+    return listStaffIds(db, audience.id, 'guard').map(id => ({ type: 'member', id }));
   }
   return audience.type === 'occupancy' ? [{ type: 'occupancy', id: audience.id }] : [];
 }

@@ -99,3 +99,17 @@ export function deleteHousehold(db: Database, id: string): void {
   db.run('DELETE FROM members WHERE household_id = @id AND active = 0', { id });
   db.run('DELETE FROM households WHERE id = @id', { id });
 }
+
+export function countHouseholds(db: Database, communityId: string): number {
+  return db.selectCount(
+    'SELECT count(*) AS count FROM households WHERE community_id = @communityId',
+    { communityId },
+  );
+}
+
+/** Ends a query that pages `households h` in address order. Select `h.rowid AS seq` with it. */
+export const PAGE_BY_ADDRESS = `
+  (${ADDRESS_ORDER}) > (
+    SELECT coalesce(max(building), ''), coalesce(max(floor), -1000), length(max(unit)), max(unit)
+    FROM households WHERE rowid = @cursor AND community_id = @communityId)
+  ORDER BY ${ADDRESS_ORDER} LIMIT @limit`;

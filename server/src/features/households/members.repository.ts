@@ -27,10 +27,10 @@ export function listActiveMembersByPhone(db: Database, phone: string): MemberRow
   );
 }
 
-export function listGuardIds(db: Database, communityId: string): string[] {
+export function listStaffIds(db: Database, communityId: string, role: 'guard' | 'admin'): string[] {
   const rows = db.selectAll<{ id: string }>(
-    "SELECT id FROM members WHERE community_id = @communityId AND role = 'guard' AND active = 1",
-    { communityId },
+    'SELECT id FROM members WHERE community_id = @communityId AND role = @role AND active = 1',
+    { communityId, role },
   );
   return rows.map(row => row.id);
 }

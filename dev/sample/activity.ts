@@ -1,4 +1,5 @@
 import { addDays, DAY_MS, HOUR_MS, toInstant, toLocalDay } from '@menkou/contract';
+import { listGasEvents, listIssueEvents, listVoteEvents } from './committeeEvents';
 import { listDeskEvents, listNoticeEvents } from './everydayEvents';
 import { listIntercomEvents } from './intercomEvents';
 import type { LoginName } from './logins';
@@ -7,7 +8,14 @@ import type { SampleActors, SampleEvent } from './timeline';
 
 const TIME_ZONE = 'Asia/Taipei';
 const HISTORY_DAY_COUNT = 100;
-const EVENT_SOURCES = [listIntercomEvents, listNoticeEvents, listDeskEvents];
+const EVENT_SOURCES = [
+  listIntercomEvents,
+  listNoticeEvents,
+  listDeskEvents,
+  listVoteEvents,
+  listGasEvents,
+  listIssueEvents,
+];
 
 async function signInActors(server: SampleServer): Promise<SampleActors> {
   const connectDevice = async (name: LoginName) => (await server.signIn(name)).connect();

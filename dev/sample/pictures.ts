@@ -19,3 +19,12 @@ export const drawParcel = () =>
 export async function uploadPicture(device: ApiDevice, picture: Promise<Buffer>): Promise<string> {
   return (await device.api.uploadAttachment({}, { file: createUpload(await picture) })).id;
 }
+
+export const drawCeilingStain = () =>
+  renderPicture(
+    800,
+    600,
+    `<path fill="#F5F5F4" d="M0 0h800v600H0z"/><path fill="#D6D3D1" d="M0 600V430l400-110 400 130v150z"/>
+     <path fill="#E7D3A8" stroke="#B9935A" stroke-width="7" d="M250 250q-30-110 110-120t190 70q40 90-70 110t-230-60z"/>
+     <path fill="#60A5FA" d="M400 330q34 60 0 66-34-6 0-66z"/>`,
+  );

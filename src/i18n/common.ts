@@ -50,4 +50,9 @@ export const common = {
     'Allow it in this browser’s site settings, beside the address.',
     '請在瀏覽器網址旁的網站設定中開啟權限。',
   ],
+  monthPattern: ['MMMM YYYY', 'YYYY年M月'],
+  previousMonth: ['Previous month', '上個月'],
+  nextMonth: ['Next month', '下個月'],
+  reminded_one: ['Reminded 1 home', '已提醒 1 戶'],
+  reminded_other: ['Reminded {{count}} homes', '已提醒 {{count}} 戶'],
 } satisfies Texts;

@@ -50,6 +50,13 @@ const CHINESE_MESSAGES: Record<ErrorCode, string> = {
   unreadablePhoto: '這不是可讀取的照片，請使用 5000 萬像素以下的 JPEG、PNG 或 WebP',
   unreadablePdf: '這不是 PDF 檔',
   parcelCollected: '這件包裹已被領取',
+  voteNotOpen: '投票尚未開始',
+  voteClosed: '投票已截止',
+  voteFixed: '投票開始後只能延長截止時間',
+  notVoter: '只有您家的投票人可以投票',
+  noVoter: '您家尚未指定投票人，請聯絡社區管理室',
+  periodEnded: '這個月份已無法回報度數',
+  readingLower: '度數比上次還低，是否更換過瓦斯表？',
 };
 
 /** The English messages are the contract's own. */
@@ -74,5 +81,13 @@ export const fieldErrors: Record<FieldErrorCode, Texts[string]> = {
   invalidCoordinates: [
     'Enter latitude, then longitude: 25.0330, 121.5654',
     '請依序輸入緯度與經度：25.0330, 121.5654',
+  ],
+  closesTooEarly: [
+    'Choose a time in the future, after the opening',
+    '請選擇開始之後且尚未到的時間',
+  ],
+  invalidReading: [
+    'Enter the meter’s number with at most one decimal, such as 1234.5',
+    '請輸入表上的數字，最多一位小數，例如 1234.5',
   ],
 };

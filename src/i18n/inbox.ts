@@ -22,4 +22,11 @@ export const inbox = {
   arrived_registered: ['Registered mail has arrived', '您有掛號信'],
   arrived_chilled: ['A chilled parcel has arrived', '您有冷藏包裹'],
   unknownContent: ['Update Menkou to read this message', '請更新 App 以閱讀這則訊息'],
+  vote_opened: ['A vote is open', '投票開始了'],
+  vote_extended: ['A vote’s deadline was extended', '投票截止時間已延長'],
+  vote_reminder: ['Your home has not voted yet', '您家還沒有投票'],
+  gasReminder: ['Please submit your gas reading', '請回報瓦斯度數'],
+  issue_open: ['{{home}} wrote about an issue', '{{home}} 有報修待回覆'],
+  issue_replied: ['The committee replied to your issue', '管委會已回覆您的報修'],
+  issue_closed: ['An issue of {{home}} was closed', '{{home}} 的報修已結案'],
 } satisfies Texts;

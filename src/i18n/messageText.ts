@@ -19,6 +19,15 @@ export function getMessageText(
         title: t(`inbox.arrived_${content.parcel.kind}`),
         body: joinDetails(content.parcel.recipient, content.parcel.carrier),
       };
+    case 'vote':
+      return { title: t(`inbox.vote_${content.event}`), body: content.title };
+    case 'gasReminder':
+      return { title: t('inbox.gasReminder'), body: formatter.formatMonth(content.period) };
+    case 'issue':
+      return {
+        title: t(`inbox.issue_${content.status}`, { home: formatter.formatHome(content.home) }),
+        body: content.excerpt,
+      };
     default:
       // A newer server may send a type that this version of the app does not know.
       content satisfies never;

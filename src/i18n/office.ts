@@ -76,4 +76,9 @@ export const office = {
   coordinatesHint: ['Paste the pair from a map app.', '可直接貼上地圖 App 複製的座標。'],
   streetNumber: ['Street number of {{building}}', '{{building}} 門牌'],
   daily: ['Day to day', '日常事務'],
+  attention: ['Needs attention', '待處理'],
+  unansweredIssues: ['Unanswered issues', '待回覆的報修'],
+  missingReadings: ['Missing gas readings', '尚未回報的瓦斯度數'],
+  offlineDoors: ['Offline doors', '離線的門口機'],
+  firstStep: ['Start with your list of residents.', '請先從住戶名冊開始。'],
 } satisfies Texts;

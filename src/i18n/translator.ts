@@ -9,9 +9,11 @@ import { common } from './common';
 import { desk } from './desk';
 import { doors } from './doors';
 import { errors, fieldErrors } from './errors';
+import { gas } from './gas';
 import { home } from './home';
 import { imports } from './imports';
 import { inbox } from './inbox';
+import { issues } from './issues';
 import { notices } from './notices';
 import { office } from './office';
 import { panel } from './panel';
@@ -19,8 +21,12 @@ import { schedules } from './schedules';
 import { signIn } from './signIn';
 import { stations } from './stations';
 import type { Texts } from './texts';
+import { votes } from './votes';
 
 const TEXTS_BY_FEATURE = {
+  issues,
+  gas,
+  votes,
   schedules,
   notices,
   desk,

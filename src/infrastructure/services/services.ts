@@ -20,6 +20,9 @@ export function createServices(client: HttpClient) {
     schedules: createService(client, contract.scheduleEndpoints),
     desk: createService(client, contract.deskEndpoints),
     overview: createService(client, contract.overviewEndpoints),
+    votes: createService(client, contract.voteEndpoints),
+    gas: createService(client, contract.gasEndpoints),
+    issues: createService(client, contract.issueEndpoints),
   };
 }
 

@@ -11,6 +11,7 @@ export function useOfflineCopies(): void {
     const resources = [
       ...noticeKindSchema.options.map(kind => stores.notices.list({ kind })),
       ...messageKindSchema.options.map(kind => stores.inbox.messages({ kind })),
+      stores.votes.list({}),
       stores.schedules.list({}),
       stores.doors.stations({}),
     ];

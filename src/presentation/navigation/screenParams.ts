@@ -1,5 +1,6 @@
 import type {
   Home,
+  HomeReading,
   ImportKind,
   Member,
   MessageKind,
@@ -7,6 +8,7 @@ import type {
   NoticeKind,
   Schedule,
   StationSettings,
+  Vote,
 } from '@menkou/contract';
 
 interface ById {
@@ -46,6 +48,15 @@ export type ScreenParams = {
   Desk: undefined;
   Log: undefined;
   Parcel: ById;
+  Votes: undefined;
+  Vote: ById;
+  VoteForm: { vote?: Vote };
+  Gas: undefined;
+  GasPeriod: undefined;
+  GasEntry: { period: string; home: HomeReading };
+  Issues: { isQueue: boolean };
+  Issue: ById;
+  IssueForm: undefined;
 };
 
 export type ScreenName = keyof ScreenParams;

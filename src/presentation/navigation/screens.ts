@@ -5,6 +5,9 @@ import { DeskScreen } from '../screens/desk/DeskScreen';
 import { LogScreen } from '../screens/desk/LogScreen';
 import { ParcelScreen } from '../screens/desk/ParcelScreen';
 import { DoorEventsScreen } from '../screens/doors/DoorEventsScreen';
+import { GasEntryScreen } from '../screens/gas/GasEntryScreen';
+import { GasPeriodScreen } from '../screens/gas/GasPeriodScreen';
+import { GasScreen } from '../screens/gas/GasScreen';
 import { HomeScreen } from '../screens/home/HomeScreen';
 import { HouseholdFormScreen } from '../screens/households/HouseholdFormScreen';
 import { HouseholdScreen } from '../screens/households/HouseholdScreen';
@@ -18,6 +21,9 @@ import { InboxScreen } from '../screens/inbox/InboxScreen';
 import { MessageFormScreen } from '../screens/inbox/MessageFormScreen';
 import { MessageScreen } from '../screens/inbox/MessageScreen';
 import { IntercomScreen } from '../screens/intercom/IntercomScreen';
+import { IssueFormScreen } from '../screens/issues/IssueFormScreen';
+import { IssueScreen } from '../screens/issues/IssueScreen';
+import { IssuesScreen } from '../screens/issues/IssuesScreen';
 import { NoticeFormScreen } from '../screens/notices/NoticeFormScreen';
 import { NoticeScreen } from '../screens/notices/NoticeScreen';
 import { NoticesScreen } from '../screens/notices/NoticesScreen';
@@ -30,6 +36,9 @@ import { RelayFormScreen } from '../screens/stations/RelayFormScreen';
 import { StationFormScreen } from '../screens/stations/StationFormScreen';
 import { StationScreen } from '../screens/stations/StationScreen';
 import { StationsScreen } from '../screens/stations/StationsScreen';
+import { VoteFormScreen } from '../screens/votes/VoteFormScreen';
+import { VoteScreen } from '../screens/votes/VoteScreen';
+import { VotesScreen } from '../screens/votes/VotesScreen';
 import type { ScreenName, ScreenProps } from './screenParams';
 
 export const SCREENS: { [Name in ScreenName]: ComponentType<ScreenProps<Name>> } = {
@@ -64,4 +73,13 @@ export const SCREENS: { [Name in ScreenName]: ComponentType<ScreenProps<Name>> }
   Desk: DeskScreen,
   Log: LogScreen,
   Parcel: ParcelScreen,
+  Votes: VotesScreen,
+  Vote: VoteScreen,
+  VoteForm: VoteFormScreen,
+  Gas: GasScreen,
+  GasPeriod: GasPeriodScreen,
+  GasEntry: GasEntryScreen,
+  Issues: IssuesScreen,
+  Issue: IssueScreen,
+  IssueForm: IssueFormScreen,
 };

@@ -3,13 +3,16 @@ import { createAccountStore } from './account.store';
 import { createAttachmentsStore } from './attachments.store';
 import { createDeskStore } from './desk.store';
 import { createDoorsStore } from './doors.store';
+import { createGasStore } from './gas.store';
 import { createHouseholdsStore } from './households.store';
 import { createInboxStore } from './inbox.store';
 import { createIntercomStore } from './intercom.store';
+import { createIssuesStore } from './issues.store';
 import { createNoticesStore } from './notices.store';
 import { createOfficeStore } from './office.store';
 import { createOverviewStore } from './overview.store';
 import { createSchedulesStore } from './schedules.store';
+import { createVotesStore } from './votes.store';
 
 /** Each feature's resources (zustand stores of server data) and actions, for one session. */
 export function createStores(session: Session) {
@@ -25,6 +28,9 @@ export function createStores(session: Session) {
     schedules: createSchedulesStore(session),
     desk: createDeskStore(session),
     overview: createOverviewStore(session),
+    votes: createVotesStore(session),
+    gas: createGasStore(session),
+    issues: createIssuesStore(session),
   };
 }
 

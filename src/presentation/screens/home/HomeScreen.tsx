@@ -10,6 +10,7 @@ import { useResource } from '../../hooks/useResource';
 import { useScreenNavigation } from '../../navigation/navigation';
 import { useFormatter, useStores } from '../../providers/contexts';
 import { NoticeRow } from '../notices/NoticeRow';
+import { VoteRow } from '../votes/VoteRow';
 import { HomeHeader } from './HomeHeader';
 import { HomeTiles } from './HomeTiles';
 import { RingWarning } from './RingWarning';
@@ -20,6 +21,19 @@ function HomeNews({ overview }: { overview: HomeOverview }) {
   const { navigate } = useScreenNavigation();
   return (
     <>
+      {overview.openVotes.length > 0 && (
+        <Section title={t('votes.openVotes')}>
+          <RowGroup>
+            {overview.openVotes.map(vote => (
+              <VoteRow
+                key={vote.id}
+                vote={vote}
+                onPress={() => navigate('Vote', { id: vote.id })}
+              />
+            ))}
+          </RowGroup>
+        </Section>
+      )}
       <Section
         title={t('home.latestNotices')}
         link={{ label: t('home.seeAll'), onPress: () => navigate('Notices') }}
@@ -44,7 +58,12 @@ function HomeNews({ overview }: { overview: HomeOverview }) {
 function HomeSummary({ overview }: { overview: HomeOverview }) {
   const { t } = useFormatter();
   const { personal, visitor, parcel } = overview.unreadCounts;
-  const waitingCount = personal + visitor + parcel + overview.waitingParcelCount;
+  const waitingCount =
+    personal +
+    visitor +
+    parcel +
+    overview.waitingParcelCount +
+    overview.openVotes.filter(vote => !vote.choice).length;
   return (
     <>
       {waitingCount === 0 && <Banner tone="good" text={t('home.nothingWaiting')} />}

@@ -38,6 +38,28 @@ export function HomeTiles() {
         onPress={() => navigate('Inbox', { kind: 'parcel' })}
       />
       <Tile
+        icon="how-to-vote"
+        tone="brand"
+        label={t('votes.title')}
+        onPress={() => navigate('Votes')}
+      />
+      {hasHome && (
+        <Tile
+          icon="gas-meter"
+          tone="danger"
+          label={t('gas.title')}
+          onPress={() => navigate('Gas')}
+        />
+      )}
+      {hasHome && (
+        <Tile
+          icon="build"
+          tone="warning"
+          label={t('issues.title')}
+          onPress={() => navigate('Issues', { isQueue: false })}
+        />
+      )}
+      <Tile
         icon="event-repeat"
         tone="info"
         label={t('inbox.kind_scheduled')}

@@ -1,5 +1,6 @@
 import { messageKindSchema, type Message } from '@menkou/contract';
 import { useState } from 'react';
+import { joinDetails } from '../../../i18n/formatter';
 import { getMessageText } from '../../../i18n/messageText';
 import { FilterBar } from '../../components/FilterBar';
 import { IconButton } from '../../components/IconButton';
@@ -20,15 +21,21 @@ import { ScheduleRow } from '../schedules/ScheduleRow';
 import { MessageScreen } from './MessageScreen';
 import { getMessageStyle, KIND_STYLES } from './messageStyles';
 
+const MAX_INLINE_BODY_LENGTH = 40;
+
 function MessageRow({ message, ...link }: RowLink & { message: Message }) {
   const formatter = useFormatter();
   const { content, createdAt } = message;
+  const { title, body } = getMessageText(formatter, content);
   return (
     <ListRow
       {...link}
       {...getMessageStyle(message)}
-      title={getMessageText(formatter, content).title}
-      subtitle={formatter.formatInstant(createdAt)}
+      title={title}
+      subtitle={joinDetails(
+        formatter.formatInstant(createdAt),
+        body.length <= MAX_INLINE_BODY_LENGTH && body,
+      )}
       pill={content.type === 'parcel' && getParcelPill(formatter, content.parcel)}
       isUnread={!message.read}
     />

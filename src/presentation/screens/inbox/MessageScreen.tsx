@@ -7,9 +7,13 @@ import { DetailScreen } from '../../components/DetailScreen';
 import { useMarkRead } from '../../hooks/useMarkRead';
 import { useOfflineReason } from '../../hooks/useOfflineReason';
 import { usePlaceCall } from '../../hooks/usePlaceCall';
+import { useResource } from '../../hooks/useResource';
 import type { ScreenProps } from '../../navigation/screenParams';
 import { useFormatter, useStores } from '../../providers/contexts';
 import { ParcelDetails } from '../desk/ParcelDetails';
+import { GasScreen } from '../gas/GasScreen';
+import { IssueScreen } from '../issues/IssueScreen';
+import { VoteScreen } from '../votes/VoteScreen';
 import { getMessageStyle } from './messageStyles';
 
 function CallBackButton({ peer }: { peer: Party }) {
@@ -32,7 +36,6 @@ function CallBackButton({ peer }: { peer: Party }) {
 function MessageDetail({ message }: { message: Message }) {
   const formatter = useFormatter();
   const { content, createdAt } = message;
-  useMarkRead(message, useStores().inbox.markMessageRead);
   if (content.type === 'parcel') {
     return <ParcelDetails parcel={content.parcel} />;
   }
@@ -53,11 +56,25 @@ function MessageDetail({ message }: { message: Message }) {
   );
 }
 
+/** A message about another record opens that record. */
 export function MessageScreen({ id }: ScreenProps<'Message'>) {
   const { t } = useFormatter();
-  return (
-    <DetailScreen title={t('inbox.title')} resource={useStores().inbox.message({ id })}>
-      {message => <MessageDetail message={message} />}
-    </DetailScreen>
-  );
+  const { inbox } = useStores();
+  const resource = inbox.message({ id });
+  const { data } = useResource(resource);
+  useMarkRead({ id, read: data?.read ?? true }, inbox.markMessageRead);
+  switch (data?.content.type) {
+    case 'vote':
+      return <VoteScreen id={data.content.voteId} />;
+    case 'issue':
+      return <IssueScreen id={data.content.issueId} />;
+    case 'gasReminder':
+      return <GasScreen />;
+    default:
+      return (
+        <DetailScreen title={t('inbox.title')} resource={resource}>
+          {message => <MessageDetail message={message} />}
+        </DetailScreen>
+      );
+  }
 }

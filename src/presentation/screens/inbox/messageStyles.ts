@@ -4,6 +4,9 @@ import type { Tone } from '../../constants/theme';
 import { PARCEL_STYLES } from '../desk/parcelStyles';
 
 const CONTENT_STYLES: Partial<Record<MessageContent['type'], { icon: IconName; tone: Tone }>> = {
+  vote: { icon: 'how-to-vote', tone: 'brand' },
+  gasReminder: { icon: 'gas-meter', tone: 'info' },
+  issue: { icon: 'build', tone: 'warning' },
   missedCall: { icon: 'phone-missed', tone: 'danger' },
   unansweredCall: { icon: 'call-made', tone: 'neutral' },
 };

@@ -16,6 +16,24 @@ export function OfficeTiles() {
           onPress={() => navigate('Notices')}
         />
         <Tile
+          icon="how-to-vote"
+          tone="brand"
+          label={t('votes.title')}
+          onPress={() => navigate('Votes')}
+        />
+        <Tile
+          icon="build"
+          tone="warning"
+          label={t('issues.title')}
+          onPress={() => navigate('Issues', { isQueue: true })}
+        />
+        <Tile
+          icon="gas-meter"
+          tone="good"
+          label={t('gas.title')}
+          onPress={() => navigate('GasPeriod')}
+        />
+        <Tile
           icon="event-repeat"
           tone="info"
           label={t('schedules.title')}

@@ -13,6 +13,7 @@ export const partySchema = z.discriminatedUnion('kind', [
   z.object({ kind: z.literal('home'), home: homeSchema }),
   z.object({ kind: z.literal('guard') }),
   z.object({ kind: z.literal('committee') }),
+  z.object({ kind: z.literal('outside'), number: z.string() }),
   z.object({
     kind: z.literal('station'),
     stationId: idSchema,
@@ -34,7 +35,15 @@ const callStateSchema = z.enum(['ringing', 'active', 'ended', 'missed', 'decline
 export type CallState = z.infer<typeof callStateSchema>;
 
 export type CallEndReason =
-  'hungUp' | 'cancelled' | 'noAnswer' | 'declined' | 'doorOpened' | 'connectionLost';
+  | 'hungUp'
+  | 'cancelled'
+  | 'noAnswer'
+  | 'declined'
+  | 'doorOpened'
+  | 'connectionLost'
+  | 'busy'
+  | 'lineFailed'
+  | 'balanceExhausted';
 
 /** The server's side of one device's WebRTC connection. */
 export interface LegOffer {
@@ -59,6 +68,8 @@ export interface CallSnapshot {
   reachability: 'ringing' | 'waiting' | 'unreachable';
   /** Time since the answer, so the timer does not depend on the device's clock. */
   activeMs: number;
+  /** An outside call's balance does not cover another minute. */
+  isLastMinute: boolean;
   leg: LegOffer | null;
 }
 

@@ -30,7 +30,10 @@ export type Topic =
   | 'visitors'
   | 'votes'
   | 'gas'
-  | 'issues';
+  | 'issues'
+  | 'bills'
+  | 'phone'
+  | 'phoneRates';
 
 export interface Endpoint {
   method: 'GET' | 'POST' | 'PUT' | 'PATCH' | 'DELETE';

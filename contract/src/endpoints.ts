@@ -1,5 +1,6 @@
 import { attachmentEndpoints } from './attachments';
 import { auditEndpoints } from './audit';
+import { billEndpoints, treasuryEndpoints } from './bills';
 import { callEndpoints } from './calls';
 import { deskEndpoints } from './desk';
 import { doorEndpoints } from './doors';
@@ -11,6 +12,7 @@ import { inboxEndpoints } from './inbox';
 import { issueEndpoints } from './issues';
 import { noticeEndpoints } from './notices';
 import { overviewEndpoints } from './overview';
+import { phoneEndpoints } from './phone';
 import { scheduleEndpoints } from './schedules';
 import { accountEndpoints, authEndpoints, pairingEndpoints } from './sessions';
 import { stationEndpoints } from './stations';
@@ -38,4 +40,7 @@ export const endpoints = {
   ...voteEndpoints,
   ...gasEndpoints,
   ...issueEndpoints,
+  ...billEndpoints,
+  ...treasuryEndpoints,
+  ...phoneEndpoints,
 };

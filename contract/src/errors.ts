@@ -65,6 +65,18 @@ export const ERRORS = {
   noVoter: [403, 'Your home has no voter — contact your community office'],
   periodEnded: [403, 'This month is no longer open for readings'],
   readingLower: [403, 'This is lower than the last reading — meter replaced?'],
+
+  billExists: [403, 'This period already has a bill with that home and item, or that reference'],
+  billNotUnpaid: [403, 'This bill is already paid or void'],
+  billNotPaid: [403, 'This bill is not marked as paid'],
+  nothingToCopy: [403, 'Last period has no bills that are not already here'],
+  noOutsideLine: [403, 'This community has no outside line'],
+  invalidNumber: [400, 'Enter the whole number, starting with 0 or +'],
+  premiumNumber: [403, 'Premium numbers cannot be called'],
+  noRate: [403, 'This community has no rate for that number'],
+  balanceTooLow: [403, 'Your balance is too low — top up first'],
+  alreadyOnCall: [403, 'You are already on a call'],
+  topUpAtOffice: [403, 'Stores cannot collect this top-up — pay at the office'],
 } as const satisfies Record<string, readonly [number, string]>;
 
 export type ErrorCode = keyof typeof ERRORS;
@@ -80,6 +92,7 @@ export const FIELD_ERROR_CODES = [
   'invalidCoordinates',
   'closesTooEarly',
   'invalidReading',
+  'invalidAmount',
 ] as const;
 
 export type FieldErrorCode = (typeof FIELD_ERROR_CODES)[number];

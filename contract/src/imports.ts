@@ -5,10 +5,30 @@ import { homeSchema } from './homes';
 
 export const MAX_IMPORT_ROW_COUNT = 20_000;
 
-const importColumnSchema = z.enum(['building', 'floor', 'unit', 'name', 'phone', 'email', 'voter']);
+const importColumnSchema = z.enum([
+  'building',
+  'floor',
+  'unit',
+  'name',
+  'phone',
+  'email',
+  'voter',
+  'period',
+  'item',
+  'amount',
+  'dueDate',
+  'status',
+  'reference',
+  'barcode1',
+  'barcode2',
+  'barcode3',
+  'amountPaid',
+  'paidOn',
+  'transaction',
+]);
 export type ImportColumn = z.infer<typeof importColumnSchema>;
 
-const importKindSchema = z.enum(['roster']);
+const importKindSchema = z.enum(['roster', 'bills', 'payments']);
 export type ImportKind = z.infer<typeof importKindSchema>;
 
 export const IMPORT_COLUMNS: Record<ImportKind, { all: ImportColumn[]; required: ImportColumn[] }> =
@@ -16,6 +36,27 @@ export const IMPORT_COLUMNS: Record<ImportKind, { all: ImportColumn[]; required:
     roster: {
       all: ['building', 'floor', 'unit', 'name', 'phone', 'email', 'voter'],
       required: ['unit', 'name', 'phone'],
+    },
+    bills: {
+      all: [
+        'building',
+        'floor',
+        'unit',
+        'period',
+        'item',
+        'amount',
+        'dueDate',
+        'status',
+        'reference',
+        'barcode1',
+        'barcode2',
+        'barcode3',
+      ],
+      required: ['unit', 'period', 'amount', 'dueDate'],
+    },
+    payments: {
+      all: ['reference', 'amountPaid', 'paidOn', 'transaction'],
+      required: ['reference', 'amountPaid', 'paidOn'],
     },
   };
 
@@ -43,11 +84,40 @@ const rowReasonSchema = z.enum([
   'wasRemoved',
   'replacesVoter',
   'noCodeAddress',
+  'unknownHome',
+  'invalidAmount',
+  'invalidDate',
+  'ambiguousDate',
+  'unknownStatus',
+  'invalidReference',
+  'invalidBarcode',
+  'referenceOfOtherHome',
+  'repeatedBill',
+  'zeroAmount',
+  'billVoided',
+  'paidBillKept',
+  'barcodeCheck',
+  'barcodeAmount',
+  'barcodeLastDay',
+  'alreadyRecorded',
+  'transactionReused',
+  'topUp',
+  'short',
+  'overpaid',
+  'repeated',
+  'unmatched',
 ]);
 
 export type RowReason = z.infer<typeof rowReasonSchema>;
 
-export const rowOutcomeSchema = z.enum(['fault', 'needsApproval', 'add', 'change', 'unchanged']);
+export const rowOutcomeSchema = z.enum([
+  'fault',
+  'needsApproval',
+  'toSettle',
+  'add',
+  'change',
+  'unchanged',
+]);
 export type RowOutcome = z.infer<typeof rowOutcomeSchema>;
 
 const importRowSchema = z.object({
@@ -59,6 +129,7 @@ const importRowSchema = z.object({
   cell: z.object({ column: importColumnSchema, text: z.string() }).optional(),
   home: homeSchema.omit({ id: true }).optional(),
   label: z.string().optional(),
+  amount: z.number().optional(),
 });
 
 export type ImportRow = z.infer<typeof importRowSchema>;
@@ -71,6 +142,8 @@ const importPreviewSchema = z.object({
   /** Columns that the admin has to pick. Until then no row is read. */
   unresolvedColumns: z.array(importColumnSchema),
   counts: z.record(rowOutcomeSchema, z.number()),
+  /** The sum of every readable row, to check against the bank's total. */
+  totalAmount: z.number(),
   /** Faulty rows first, then in the order of `rowOutcomeSchema`. */
   rows: z.array(importRowSchema),
 });

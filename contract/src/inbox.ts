@@ -43,6 +43,15 @@ const messageContentSchema = z.discriminatedUnion('type', [
     home: homeSchema,
     excerpt: z.string(),
   }),
+  z.object({
+    type: z.literal('bill'),
+    event: z.enum(['issued', 'paid']),
+    billId: idSchema,
+    item: z.string(),
+    period: z.string(),
+    amount: z.number(),
+  }),
+  z.object({ type: z.literal('billReminder'), amount: z.number() }),
   z.object({ type: z.literal('missedCall'), peer: partySchema }),
   z.object({ type: z.literal('unansweredCall'), peer: partySchema }),
 ]);

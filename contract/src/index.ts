@@ -1,6 +1,7 @@
 export * from './addresses';
 export * from './attachments';
 export * from './audit';
+export * from './bills';
 export * from './calls';
 export * from './common';
 export * from './coordinates';
@@ -18,6 +19,7 @@ export * from './issues';
 export * from './money';
 export * from './notices';
 export * from './overview';
+export * from './phone';
 export * from './phoneNumber';
 export * from './schedules';
 export * from './sessions';

@@ -1,4 +1,5 @@
 import { normalizeText } from './addresses';
+import { createParsedTextSchema } from './common';
 
 export const MAX_AMOUNT = 999_999_999;
 
@@ -20,3 +21,11 @@ export function formatMoney(dollars: number): string {
     .replace(/\B(?=(\d{3})+(?!\d))/g, ',');
   return `${dollars < 0 ? '−' : ''}NT$${digits}`;
 }
+
+export const formatCents = (cents: number) => formatMoney(cents / 100);
+
+/** Whole dollars above zero. */
+export const amountSchema = createParsedTextSchema(
+  text => parseAmount(text) || null,
+  'invalidAmount',
+);

@@ -8,6 +8,7 @@ import { voteSummarySchema } from './votes';
 const homeOverviewSchema = z.object({
   unreadCounts: unreadCountsSchema,
   waitingParcelCount: z.number(),
+  due: z.object({ amount: z.number(), earliestDueDate: z.string().nullable() }),
   openVotes: z.array(voteSummarySchema),
   latestNotices: z.array(noticeSummarySchema),
 });
@@ -16,6 +17,7 @@ export type HomeOverview = z.infer<typeof homeOverviewSchema>;
 
 const officeOverviewSchema = z.object({
   hasHouseholds: z.boolean(),
+  unsettledPaymentCount: z.number(),
   openIssueCount: z.number(),
   openVoteCount: z.number(),
   missingReadingCount: z.number(),
@@ -31,7 +33,7 @@ export const overviewEndpoints = {
     access: RESIDENTS_AND_ADMINS,
     input: emptySchema,
     output: homeOverviewSchema,
-    topics: ['inbox', 'notices', 'votes'],
+    topics: ['inbox', 'notices', 'votes', 'bills'],
   },
   getOfficeOverview: {
     method: 'GET',
@@ -39,6 +41,6 @@ export const overviewEndpoints = {
     access: ADMINS,
     input: emptySchema,
     output: officeOverviewSchema,
-    topics: ['households', 'issues', 'votes', 'gas', 'stations'],
+    topics: ['households', 'issues', 'votes', 'gas', 'stations', 'bills'],
   },
 } satisfies EndpointGroup;

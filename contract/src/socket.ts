@@ -1,9 +1,10 @@
 import { z } from 'zod';
 import { callTargetSchema, type DeviceCallState } from './calls';
 import { idSchema, noOutputSchema } from './common';
-import { MEMBERS, MEMBERS_AND_PANELS, type AccessRole, type Topic } from './endpoint';
+import { MEMBERS, MEMBERS_AND_PANELS, RESIDENTS, type AccessRole, type Topic } from './endpoint';
 import type { ErrorBody } from './errors';
 import type { AppNotification } from './inbox';
+import { dialledNumberSchema } from './phone';
 
 const MAX_SDP_LENGTH = 16_000;
 
@@ -48,7 +49,16 @@ export const doorCommands = {
   unlockDoor: { access: MEMBERS, input: unlockTokenSchema, output: noOutputSchema },
 } satisfies Record<string, SocketCommand>;
 
-export const socketCommands = { ...callCommands, ...doorCommands };
+export const phoneCommands = {
+  dialOutside: { access: RESIDENTS, input: dialledNumberSchema, output: callIdSchema },
+  sendTone: {
+    access: RESIDENTS,
+    input: z.object({ tone: z.string().regex(/^[\d*#]$/) }),
+    output: noOutputSchema,
+  },
+} satisfies Record<string, SocketCommand>;
+
+export const socketCommands = { ...callCommands, ...doorCommands, ...phoneCommands };
 export type SocketCommands = typeof socketCommands;
 
 export type CommandReply<Output> = { data: Output } | { error: ErrorBody };

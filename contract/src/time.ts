@@ -76,3 +76,7 @@ export function toLocalPeriod(instant: string | number, timeZone: string): strin
 export function addMonths(period: string, monthCount: number): string {
   return parseDay(period).add(monthCount, 'month').format('YYYY-MM');
 }
+
+export function getLastDayOfMonth(period: string): string {
+  return parseDay(period).endOf('month').format('YYYY-MM-DD');
+}

@@ -2,6 +2,8 @@ import { SECOND_MS, type endpoints, type SocketCommands } from '@menkou/contract
 import type { Context } from './context';
 import { createAttachmentRoutes } from './features/attachments/attachments.routes';
 import { createAuditRoutes } from './features/audit/audit.routes';
+import { createBillRoutes } from './features/bills/bills.routes';
+import { createTreasuryRoutes } from './features/bills/treasury.routes';
 import { CallManager } from './features/calls/callManager';
 import { closeInterruptedCalls } from './features/calls/calls.repository';
 import { createCallCommands, createCallRoutes } from './features/calls/calls.routes';
@@ -18,6 +20,8 @@ import { createHouseholdRoutes } from './features/households/households.routes';
 import { createInboxRoutes } from './features/inbox/inbox.routes';
 import { createIssueRoutes } from './features/issues/issues.routes';
 import { createNoticeRoutes } from './features/notices/notices.routes';
+import { createPhoneCommands } from './features/phone/phone.commands';
+import { createPhoneRoutes } from './features/phone/phone.routes';
 import { createScheduleRoutes } from './features/schedules/schedules.routes';
 import { sendDueSchedules } from './features/schedules/schedules.service';
 import { createAccountRoutes, createAuthRoutes } from './features/sessions/sessions.routes';
@@ -59,10 +63,14 @@ export function createApplication(context: Context, media: MediaServer) {
     ...createVoteRoutes(context),
     ...createGasRoutes(context),
     ...createIssueRoutes(context),
+    ...createBillRoutes(context),
+    ...createTreasuryRoutes(context),
+    ...createPhoneRoutes(context),
   };
   const handlers: CommandHandlers<SocketCommands> = {
     ...createCallCommands(context, calls),
     ...createDoorCommands(doorCalls, unlocks),
+    ...createPhoneCommands(context, calls),
   };
   const stopJobs = startJobs(context, [
     { intervalMs: SECOND_MS, run: sendDueSchedules },

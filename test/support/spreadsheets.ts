@@ -16,7 +16,7 @@ export function createWorkbook(...sheets) {
   };
   sheets.forEach((rows, index) => {
     entries[`xl/worksheets/sheet${index}.xml`] =
-      `<worksheet><sheetData>${typeof rows === 'string' ? rows : rows.map(createRowXml).join('')}</sheetData></worksheet>`;
+      `<worksheet xmlns:r="${namespace}"><sheetData>${typeof rows === 'string' ? rows : rows.map(createRowXml).join('')}</sheetData></worksheet>`;
   });
   return zipSync(
     Object.fromEntries(Object.entries(entries).map(([name, xml]) => [name, strToU8(xml)])),

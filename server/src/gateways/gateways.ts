@@ -1,5 +1,6 @@
 import type { PushMessage } from '@menkou/contract';
 import type { LockRelay } from './lockRelay';
+import type { TelephonyGateway } from './telephony';
 
 export interface SmsGateway {
   /** `phone` is in E.164 form. Rejects when the text was not accepted for delivery. */
@@ -21,4 +22,5 @@ export interface Gateways {
   sms?: SmsGateway;
   mail?: MailGateway;
   push?: PushSender;
+  telephony?: TelephonyGateway;
 }

@@ -1,7 +1,11 @@
 import { pathToFileURL } from 'node:url';
 import type { Gateways } from './gateways';
 
-const REQUIRED_METHODS = { sms: ['send'], push: ['send'] };
+const REQUIRED_METHODS = {
+  sms: ['send'],
+  push: ['send'],
+  telephony: ['dial', 'hangup', 'balance'],
+};
 
 type OperatorGateways = Pick<Gateways, keyof typeof REQUIRED_METHODS>;
 
@@ -22,5 +26,5 @@ export async function loadOperatorGateways(
       throw new Error(`GATEWAYS_MODULE exports ${name} without a ${missingMethod}() method`);
     }
   }
-  return { sms: exported.sms, push: exported.push };
+  return { sms: exported.sms, push: exported.push, telephony: exported.telephony };
 }

@@ -3,7 +3,7 @@ import { normalizeText, type ImportColumn } from '@menkou/contract';
 export const HEADER_SEARCH_ROW_COUNT = 30;
 
 /** The first name of each column is the one that templates use. */
-export const HEADER_NAMES: Record<ImportColumn, string[]> = {
+const HEADER_NAMES: Record<ImportColumn, string[]> = {
   building: ['棟別', '棟', 'building'],
   floor: ['樓層', '樓', 'floor'],
   unit: ['戶號', '戶別', '門牌', '房號', 'unit'],
@@ -11,6 +11,18 @@ export const HEADER_NAMES: Record<ImportColumn, string[]> = {
   phone: ['手機', '手機號碼', '電話', '行動電話', 'phone', 'mobile'],
   email: ['電子郵件', '信箱', '電子信箱', 'email'],
   voter: ['投票人', '投票代表', 'voter'],
+  period: ['期別', '月份', '帳單月份', 'period'],
+  item: ['項目', '收費項目', 'item'],
+  amount: ['金額', '總金額', '帳單金額', '應繳金額', 'amount'],
+  dueDate: ['繳費期限', 'due date'],
+  status: ['繳費狀態', '狀態', 'status'],
+  reference: ['銷帳編號', 'reference'],
+  barcode1: ['條碼一', '條碼1', 'barcode 1'],
+  barcode2: ['條碼二', '條碼2', 'barcode 2'],
+  barcode3: ['條碼三', '條碼3', 'barcode 3'],
+  amountPaid: ['實繳金額', '繳費金額', 'amount paid'],
+  paidOn: ['繳費日期', 'paid on'],
+  transaction: ['交易序號', 'transaction'],
 };
 
 /** Ignores case, spacing, punctuation and a note in brackets: `Due_Date (YYYY/MM/DD)*`. */
@@ -37,4 +49,9 @@ export function scoreHeaderRow(row: string[]): number {
     COLUMNS_BY_HEADER.has(normalizeHeader(cell)),
   ).length;
   return knownCount * 1000 + filledCells.length;
+}
+
+/** A header in both languages that the reader recognises: `繳費期限 (due date)`. */
+export function formatHeader(column: ImportColumn): string {
+  return `${HEADER_NAMES[column][0]} (${HEADER_NAMES[column].find(name => /^[a-z]/.test(name))})`;
 }

@@ -9,6 +9,9 @@ const MAX_ALLOCATED_CELL_COUNT = 6_000_000;
 /** Excel keeps 15 significant digits, so a longer number has already lost its end. */
 const FIRST_IMPRECISE_NUMBER = 1e15;
 
+/** `r="B7"` on a cell or `r="7"` on a row, but not the `xmlns:r` namespace. */
+const ADDRESS_ATTRIBUTE = /\br\s*=\s*["'](?![^"']*relationships)([^\d"']*)([^"']*)/g;
+
 export interface Sheet {
   name: string;
   rows: string[][];
@@ -34,7 +37,7 @@ function countAllocatedCells(sheetXml: string): number {
   let lastRow = 0;
   let lastCellRow = sheetXml.split(/<(?:\w+:)?row\b/).length;
   let lastColumn = 0;
-  for (const [, letters = '', digits] of sheetXml.matchAll(/\br\s*=\s*["']([^\d"']*)([^"']*)/g)) {
+  for (const [, letters = '', digits] of sheetXml.matchAll(ADDRESS_ATTRIBUTE)) {
     lastRow = Math.max(lastRow, Number(digits));
     if (letters) {
       lastCellRow = Math.max(lastCellRow, lastRow);

@@ -1,6 +1,8 @@
 import { toLocalPeriod, type overviewEndpoints } from '@menkou/contract';
 import { getTimestamp } from '../clock';
 import type { Context } from '../context';
+import { getAmountDue } from '../features/bills/billTotals.repository';
+import { countUnsettledPayments } from '../features/bills/payments.repository';
 import { listPickupCodes } from '../features/desk/parcels.repository';
 import { isStationOnline } from '../features/doors/stationPresence';
 import { listStations } from '../features/doors/stations.repository';
@@ -17,6 +19,7 @@ export function createOverviewRoutes(context: Context): Routes<typeof overviewEn
     getHomeOverview: (_input, actor) => ({
       unreadCounts: getUnreadCounts(db, actor),
       waitingParcelCount: listPickupCodes(db, actor.occupancyId).length,
+      due: getAmountDue(db, actor.householdId),
       openVotes: listOpenVotes(db, actor, getTimestamp(clock)),
       latestNotices: listLatestNotices(db, actor),
     }),
@@ -29,6 +32,7 @@ export function createOverviewRoutes(context: Context): Routes<typeof overviewEn
       );
       return {
         hasHouseholds: missingCount + submittedCount > 0,
+        unsettledPaymentCount: countUnsettledPayments(db, communityId),
         openIssueCount: countOpenIssues(db, communityId),
         openVoteCount: listOpenVotes(db, actor, getTimestamp(clock)).length,
         missingReadingCount: missingCount,

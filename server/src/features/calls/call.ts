@@ -12,6 +12,11 @@ export interface CallSide {
 
 /** How a feature above calls, such as doors, takes part in one call. */
 export interface CallHooks {
+  /** Keeps the call out of the intercom's history and the inbox. */
+  skipsHistory?: boolean;
+  /** Receives the devices' audio while the call is active. */
+  onAudio?(rtpPacket: Buffer): void;
+  onFinish?(): void;
   /** The two `record` hooks run inside the transaction that stores the call's new state. */
   recordStart?(): void;
   recordAnswer?(answerer: MemberActor): void;
@@ -37,6 +42,7 @@ export interface Call {
   endReason: CallEndReason | null;
   answeredAtMs: number | null;
   endedAtMs: number | null;
+  isLastMinute: boolean;
   participants: Set<Participant>;
   declinedMemberIds: Set<string | null>;
   cancelRingTimer: CancelTimer;

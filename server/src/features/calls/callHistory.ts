@@ -12,6 +12,9 @@ function writeHistory(
   call: Call,
   write: (now: string) => void,
 ): void {
+  if (call.hooks.skipsHistory) {
+    return;
+  }
   try {
     db.runTransaction(() => write(getTimestamp(clock)));
   } catch (error) {

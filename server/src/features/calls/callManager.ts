@@ -110,6 +110,7 @@ export class CallManager implements PresenceListener {
     call.state = getFinalState(call, reason);
     call.endReason = reason;
     call.endedAtMs = this.context.clock.now();
+    call.hooks.onFinish?.();
     recordCallFinish(this.context, call);
     const waitingActors = this.registry
       .listEligibleActors(call)
@@ -185,6 +186,7 @@ export class CallManager implements PresenceListener {
       endReason: null,
       answeredAtMs: null,
       endedAtMs: null,
+      isLastMinute: false,
       participants: new Set(),
       declinedMemberIds: new Set(),
       cancelRingTimer: this.context.clock.setTimer(RING_TIMEOUT_MS, () =>
@@ -244,7 +246,7 @@ export class CallManager implements PresenceListener {
     }
   }
 
-  private notifyDevices(call: Call): void {
+  notifyDevices(call: Call): void {
     const actors = [
       ...[...call.participants].map(({ actor }) => actor),
       ...this.registry.listEligibleActors(call),

@@ -6,6 +6,9 @@ export function forwardAudio(call: Call, packet: Buffer, sender?: Participant): 
   if (call.state !== 'active') {
     return;
   }
+  if (sender) {
+    call.hooks.onAudio?.(packet);
+  }
   for (const participant of call.participants) {
     if (participant !== sender) {
       participant.leg?.sendAudio(packet);

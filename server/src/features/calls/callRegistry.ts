@@ -82,11 +82,12 @@ export class CallRegistry {
       .map(call => ({ id: call.id, peer: call.from.party }));
   }
 
-  private getReachability({ call, actor }: Participant): CallSnapshot['reachability'] {
+  private getReachability(call: Call): CallSnapshot['reachability'] {
     const eligibleActors = this.listEligibleActors(call);
     if (eligibleActors.length === 0) {
       // A resident is not told whether a neighbour's phones are connected.
-      return actor.role === 'resident' && call.to.party.kind === 'home' ? 'ringing' : 'unreachable';
+      const isHidden = call.from.party.kind === 'home' && call.to.party.kind !== 'guard';
+      return isHidden ? 'ringing' : 'unreachable';
     }
     const isEveryoneBusy =
       listCallees(call).length === 0 &&
@@ -103,8 +104,9 @@ export class CallRegistry {
       endReason: call.endReason,
       peer: (isCaller ? call.to : call.from).party,
       isDoorCall: call.from.party.kind === 'station',
-      reachability: this.getReachability(participant),
+      reachability: this.getReachability(call),
       activeMs: call.answeredAtMs === null ? 0 : this.context.clock.now() - call.answeredAtMs,
+      isLastMinute: call.isLastMinute,
       leg: leg?.getOffer() ?? null,
     };
   }

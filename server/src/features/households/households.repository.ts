@@ -113,3 +113,12 @@ export const PAGE_BY_ADDRESS = `
     SELECT coalesce(max(building), ''), coalesce(max(floor), -1000), length(max(unit)), max(unit)
     FROM households WHERE rowid = @cursor AND community_id = @communityId)
   ORDER BY ${ADDRESS_ORDER} LIMIT @limit`;
+
+/** The occupancy that the home had when `period` began, or else its first. */
+export function getOccupancyAt(db: Database, householdId: string, period: string): string {
+  return db.selectOne<{ id: string }>(
+    `SELECT id FROM occupancies WHERE household_id = @householdId
+     ORDER BY iif(started_at < @period, -rowid, rowid) LIMIT 1`,
+    { householdId, period },
+  ).id;
+}

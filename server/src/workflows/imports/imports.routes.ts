@@ -10,11 +10,14 @@ import {
 import type { MemberActor } from '../../actor';
 import type { Context } from '../../context';
 import { findApiError } from '../../db/sqliteErrors';
+import { listChanges, recordAudit } from '../../features/audit/audit.service';
 import type { Routes } from '../../http/routes';
 import { createCsvFile } from '../../spreadsheets/csv';
-import { HEADER_NAMES } from '../../spreadsheets/headers';
+import { formatHeader } from '../../spreadsheets/headers';
 import { readTable, type Table } from '../../spreadsheets/table';
 import { RowFault } from '../../spreadsheets/tableRow';
+import { createBillImporter } from './billImporter';
+import { createPaymentImporter } from './paymentImporter';
 import { createRosterImporter } from './rosterImporter';
 import type { RowImporter } from './rowImporter';
 
@@ -23,6 +26,8 @@ const IMPORTER_FACTORIES: Record<
   (context: Context, actor: MemberActor) => RowImporter
 > = {
   roster: createRosterImporter,
+  bills: createBillImporter,
+  payments: createPaymentImporter,
 };
 
 function toRowFault(error: unknown): RowFault {
@@ -56,17 +61,20 @@ function importRows(table: Table, importRow: RowImporter, approvedRows: Set<numb
   });
 }
 
+const sumAmounts = (rows: ImportRow[]) => rows.reduce((total, row) => total + (row.amount ?? 0), 0);
+
 function createPreview(table: Table, rows: ImportRow[]): ImportPreview {
-  const counts = { fault: 0, needsApproval: 0, add: 0, change: 0, unchanged: 0 };
+  const counts = { fault: 0, needsApproval: 0, toSettle: 0, add: 0, change: 0, unchanged: 0 };
   rows.forEach(({ outcome }) => counts[outcome]++);
   return {
     ...table,
     counts,
+    totalAmount: sumAmounts(rows),
     rows: rowOutcomeSchema.options.flatMap(outcome => rows.filter(row => row.outcome === outcome)),
   };
 }
 
-function assertCommittable(preview: ImportPreview): ImportPreview {
+function assertCommittable(preview: ImportPreview): void {
   if (preview.rows.length === 0) {
     throw new ApiError('importUnresolved', {
       fields: Object.fromEntries(preview.unresolvedColumns.map(column => [column, 'required'])),
@@ -76,7 +84,23 @@ function assertCommittable(preview: ImportPreview): ImportPreview {
   if (rowNumbers.length > 0) {
     throw new ApiError('importFaulty', { rowNumbers });
   }
-  return preview;
+}
+
+function auditImport(
+  context: Context,
+  actor: MemberActor,
+  kind: ImportKind,
+  { rows }: ImportPreview,
+): void {
+  const appliedRows = rows.filter(
+    ({ outcome }) => outcome !== 'unchanged' && outcome !== 'needsApproval',
+  );
+  if (appliedRows.length > 0) {
+    const totals = { count: appliedRows.length, amount: sumAmounts(appliedRows) || null };
+    recordAudit(context, actor, `${kind}Imported`, {
+      changes: listChanges(['count', 'amount'], {}, totals),
+    });
+  }
 }
 
 export function createImportRoutes(context: Context): Routes<typeof importEndpoints> {
@@ -95,15 +119,19 @@ export function createImportRoutes(context: Context): Routes<typeof importEndpoi
               new Set(input.approvedRows),
             ),
           );
-        // A preview is the real import, rolled back, so the two cannot disagree.
-        return input.commit
-          ? db.runTransaction(() => assertCommittable(applyTable()))
-          : db.runAndRollBack(applyTable);
+        if (!input.commit) {
+          // A preview is the real import, rolled back, so the two cannot disagree.
+          return db.runAndRollBack(applyTable);
+        }
+        return db.runTransaction(() => {
+          const preview = applyTable();
+          assertCommittable(preview);
+          auditImport(context, actor, input.kind, preview);
+          return preview;
+        });
       },
     },
     getImportTemplate: ({ kind }) =>
-      createCsvFile(`${kind}-template`, [
-        IMPORT_COLUMNS[kind].all.map(column => `${HEADER_NAMES[column][0]} (${column})`),
-      ]),
+      createCsvFile(`${kind}-template`, [IMPORT_COLUMNS[kind].all.map(formatHeader)]),
   };
 }

@@ -1,0 +1,90 @@
+import { randomUUID } from 'node:crypto';
+import type { ParsedInputOf, PaymentProblem, treasuryEndpoints } from '@menkou/contract';
+import type { MemberActor } from '../../actor';
+import type { Context } from '../../context';
+import { listChanges, recordAudit } from '../audit/audit.service';
+import { listBillsByReference, type BillRecord } from './bills.repository';
+import { getBillWithStatus, setBillStatus } from './bills.service';
+import {
+  getUnsettledPayment,
+  insertPayment,
+  markPaymentSettled,
+  type PaymentRecord,
+} from './payments.repository';
+import { readBarcodeAmount } from './storeBarcode';
+
+export interface BankPayment {
+  reference: string;
+  amount: number;
+  paidOn: string;
+  transactionId: string | null;
+}
+
+/** A bank's barcode may ask for a handling fee on top of the bill. */
+function isExactAmount(bill: BillRecord, amount: number): boolean {
+  const barcodeAmount = bill.bankBarcodes && readBarcodeAmount(bill.bankBarcodes);
+  return amount === bill.amount || (amount > bill.amount && amount === barcodeAmount);
+}
+
+function findProblem(
+  bill: BillRecord | undefined,
+  amount: number,
+): Exclude<PaymentProblem, 'reversed'> | null {
+  if (bill?.status !== 'unpaid') {
+    return bill ? 'repeated' : 'unmatched';
+  }
+  if (isExactAmount(bill, amount)) {
+    return null;
+  }
+  return amount < bill.amount ? 'short' : 'overpaid';
+}
+
+export function recordPayment(
+  { db, connections }: Context,
+  communityId: string,
+  payment: Omit<PaymentRecord, 'id'>,
+): string {
+  const id = randomUUID();
+  insertPayment(db, communityId, { ...payment, id });
+  connections.publish('bills', { type: 'staff', id: communityId });
+  return id;
+}
+
+/** Records the payment, and pays the oldest bill that it fits. */
+export function applyBankPayment(context: Context, communityId: string, payment: BankPayment) {
+  const bills = listBillsByReference(context.db, communityId, payment.reference);
+  const unpaidBills = bills.filter(({ status }) => status === 'unpaid');
+  const bill =
+    unpaidBills.find(candidate => isExactAmount(candidate, payment.amount)) ??
+    unpaidBills[0] ??
+    bills.at(-1);
+  const problem = findProblem(bill, payment.amount);
+  recordPayment(context, communityId, { ...payment, billId: bill?.id ?? null, problem });
+  if (bill && (problem === null || problem === 'overpaid')) {
+    setBillStatus(context, communityId, bill, 'paid', payment.paidOn);
+  }
+  return { bill, problem };
+}
+
+export function settlePayment(
+  context: Context,
+  actor: MemberActor,
+  { id, note, billId = null }: ParsedInputOf<typeof treasuryEndpoints.settlePayment>,
+): void {
+  const payment = getUnsettledPayment(context.db, actor.communityId, id);
+  const bill = billId ? getBillWithStatus(context, actor, billId, 'unpaid') : null;
+  if (bill) {
+    setBillStatus(context, actor.communityId, bill, 'paid', payment.paidOn);
+  }
+  markPaymentSettled(context.db, id, note, billId);
+  recordAudit(context, actor, 'paymentSettled', {
+    subject: payment.reference ?? '',
+    home: (bill ?? payment.bill)?.home,
+    changes: listChanges(
+      ['amount', 'period', 'item', 'reason'],
+      {},
+      { amount: payment.amount, period: bill?.period, item: bill?.item, reason: note },
+    ),
+  });
+  context.connections.publish('bills', { type: 'staff', id: actor.communityId });
+}

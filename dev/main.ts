@@ -12,6 +12,7 @@ import { findFreeUdpPort, LOOPBACK } from './loopback';
 import { startServerWithActivity } from './sample/activity';
 import { createOutbox } from './standIns/outbox';
 import { startRelay } from './standIns/relay';
+import { createEchoTelephony } from './standIns/telephony';
 
 const { HOST = LOOPBACK, PORT = '3000', DATA_DIR = '.data/dev' } = process.env;
 
@@ -46,6 +47,7 @@ async function main(): Promise<void> {
     gateways: {
       sms: outbox.sms,
       mail: outbox.mail,
+      telephony: createEchoTelephony(systemClock),
       // Every station opens the stand-in, whose port differs from run to run.
       lockRelay: { pulse: settings => httpRelay.pulse({ ...settings, url: relay.url }) },
     },

@@ -7,3 +7,13 @@ declare module 'react-native-vector-icons/dist/MaterialIcons' {
   const MaterialIcons: ComponentType<TextProps & { name: string; size: number; color: string }>;
   export default MaterialIcons;
 }
+
+declare module 'react-native-screen-brightness' {
+  const ScreenBrightness: {
+    getBrightness(): Promise<number>;
+    setBrightness(level: number): void;
+    /** Android only. */
+    setAppBrightness(level: number): void;
+  };
+  export default ScreenBrightness;
+}

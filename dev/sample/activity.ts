@@ -3,6 +3,7 @@ import { listGasEvents, listIssueEvents, listVoteEvents } from './committeeEvent
 import { listDeskEvents, listNoticeEvents } from './everydayEvents';
 import { listIntercomEvents } from './intercomEvents';
 import type { LoginName } from './logins';
+import { listBillEvents, listPhoneEvents } from './moneyEvents';
 import { startSampleServer, type SampleServer, type SampleServerOptions } from './sampleServer';
 import type { SampleActors, SampleEvent } from './timeline';
 
@@ -15,6 +16,8 @@ const EVENT_SOURCES = [
   listVoteEvents,
   listGasEvents,
   listIssueEvents,
+  listBillEvents,
+  listPhoneEvents,
 ];
 
 async function signInActors(server: SampleServer): Promise<SampleActors> {

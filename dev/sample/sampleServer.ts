@@ -9,6 +9,7 @@ import { createManualClock } from '../standIns/manualClock';
 import { createOutbox, findSignInCode } from '../standIns/outbox';
 import { startRelay } from '../standIns/relay';
 import { createSignallingOnlyMedia } from '../standIns/signallingOnlyMedia';
+import { createEchoTelephony } from '../standIns/telephony';
 import { createSampleCommunity } from './community';
 import { SAMPLE_LOGINS, type LoginName } from './logins';
 
@@ -19,6 +20,7 @@ export type SampleServerOptions = Pick<ServerParts, 'dataDirectory'> &
 export async function startSampleServer({ startMs, ...options }: SampleServerOptions) {
   const clock = createManualClock(startMs);
   const outbox = createOutbox();
+  const telephony = createEchoTelephony(clock);
   const relay = await startRelay();
   const parts: ServerParts = {
     host: LOOPBACK,
@@ -27,7 +29,12 @@ export async function startSampleServer({ startMs, ...options }: SampleServerOpt
     clock,
     logger: createLogger('error'),
     media: createSignallingOnlyMedia(),
-    gateways: { sms: outbox.sms, mail: outbox.mail, lockRelay: createHttpLockRelay(clock) },
+    gateways: {
+      sms: outbox.sms,
+      mail: outbox.mail,
+      telephony,
+      lockRelay: createHttpLockRelay(clock),
+    },
     ...options,
   };
   let running = await startServer(parts);
@@ -48,6 +55,7 @@ export async function startSampleServer({ startMs, ...options }: SampleServerOpt
     url,
     clock,
     outbox,
+    telephony,
     relay,
     parts,
     publicApi,

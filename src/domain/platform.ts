@@ -53,5 +53,7 @@ export interface Platform {
   keepScreenOn(): Unsubscribe;
   /** Absent in a browser, which cannot open its own site settings. */
   openSystemSettings?(): void;
+  /** Raises the brightness until the returned function is called. */
+  maximizeBrightness?(): Unsubscribe;
   biometrics?: Biometrics;
 }

@@ -42,4 +42,7 @@ export const calls = {
     '目前的網路無法傳送聲音與影像，仍可開門。',
   ],
   waiting: ['Waiting: {{names}}', '等候中：{{names}}'],
+  end_busy: ['The line is busy', '對方忙線中'],
+  end_lineFailed: ['The outside line is not available right now', '外線目前無法使用'],
+  end_balanceExhausted: ['Your balance ran out', '餘額已用完'],
 } satisfies Texts;

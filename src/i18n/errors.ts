@@ -57,6 +57,17 @@ const CHINESE_MESSAGES: Record<ErrorCode, string> = {
   noVoter: '您家尚未指定投票人，請聯絡社區管理室',
   periodEnded: '這個月份已無法回報度數',
   readingLower: '度數比上次還低，是否更換過瓦斯表？',
+  billExists: '這一期已有相同戶別與項目，或相同銷帳編號的帳單',
+  billNotUnpaid: '這筆帳單已繳清或已作廢',
+  billNotPaid: '這筆帳單尚未繳納',
+  nothingToCopy: '上一期沒有可以複製的帳單',
+  noOutsideLine: '本社區未提供外線服務',
+  invalidNumber: '請輸入以 0 或 + 開頭的完整號碼',
+  premiumNumber: '無法撥打付費語音號碼',
+  noRate: '本社區未開放撥打這個號碼',
+  balanceTooLow: '餘額不足，請先儲值',
+  alreadyOnCall: '您已在通話中',
+  topUpAtOffice: '超商無法代收這筆儲值，請至管理室繳納',
 };
 
 /** The English messages are the contract's own. */
@@ -90,4 +101,5 @@ export const fieldErrors: Record<FieldErrorCode, Texts[string]> = {
     'Enter the meter’s number with at most one decimal, such as 1234.5',
     '請輸入表上的數字，最多一位小數，例如 1234.5',
   ],
+  invalidAmount: ['Enter a whole amount above zero', '請輸入大於 0 的整數金額'],
 };

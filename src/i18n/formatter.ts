@@ -5,6 +5,7 @@ import {
   formatBuilding,
   formatFloor,
   formatHome,
+  formatPhoneNumber,
   parseDay,
   toLocalDay,
   toLocalPeriod,
@@ -67,6 +68,8 @@ export function createFormatter(language: Language, timezone: string) {
     switch (party.kind) {
       case 'home':
         return formatHome(party.home, language);
+      case 'outside':
+        return formatPhoneNumber(party.number);
       case 'station':
         return party.label;
       default:

@@ -1,5 +1,7 @@
+import { bills } from './bills';
 import { errors } from './errors';
 import type { Texts } from './texts';
+import { treasury } from './treasury';
 
 export const imports = {
   title_roster: ['Import roster', '匯入住戶名冊'],
@@ -89,4 +91,74 @@ export const imports = {
     'Cannot receive a sign-in code without an e-mail address',
     '沒有電子郵件，將無法收到登入驗證碼',
   ],
+  title_bills: ['Upload bills', '上傳帳單'],
+  title_payments: ['Upload payments', '上傳繳費'],
+  hint_bills: [
+    'One row for each bill, with its home, period, amount and due date. A paid bill never becomes unpaid.',
+    '每筆帳單一列，包含戶別、期別、金額與繳費期限。已繳的帳單不會被改回未繳。',
+  ],
+  hint_payments: [
+    'The bank’s list of payments, with reference, amount and day. Each is recorded once.',
+    '銀行提供的繳費明細，包含銷帳編號、金額與日期。每筆款項只會入帳一次。',
+  ],
+  total: ['Rows: {{count}} · Total {{amount}}', '共 {{count}} 筆，合計 {{amount}}'],
+  outcome_toSettle: treasury.toSettle,
+  column_period: bills.period,
+  column_item: bills.item,
+  column_amount: bills.amount,
+  column_dueDate: bills.dueDate,
+  column_status: ['Status', '繳費狀態'],
+  column_reference: bills.reference,
+  column_barcode1: ['Barcode 1', '條碼一'],
+  column_barcode2: ['Barcode 2', '條碼二'],
+  column_barcode3: ['Barcode 3', '條碼三'],
+  column_amountPaid: ['Amount paid', '實繳金額'],
+  column_paidOn: bills.paidOn,
+  column_transaction: ['Transaction', '交易序號'],
+  reason_unknownHome: ['No such home', '找不到這一戶'],
+  reason_invalidAmount: ['Not a whole amount in NT$', '不是有效的整數金額'],
+  reason_invalidDate: [
+    'No such date; write it like 2027-01-31',
+    '不是有效的日期，請寫成 116/01/31',
+  ],
+  reason_ambiguousDate: [
+    'This date can be read in two ways; write it like 2027-01-31',
+    '日期有兩種讀法，請寫成 116/01/31',
+  ],
+  reason_unknownStatus: ['Write paid or unpaid', '請填「已繳」或「未繳」'],
+  reason_invalidReference: ['Must be up to 16 digits or letters', '必須是 16 碼以內的英數字'],
+  reason_invalidBarcode: [
+    'The three barcodes must have 9, 16 and 15 digits or letters',
+    '三段條碼必須分別是 9、16、15 碼英數字',
+  ],
+  reason_referenceOfOtherHome: [
+    'Another home’s bill has this reference',
+    '這個銷帳編號屬於其他住戶的帳單',
+  ],
+  reason_repeatedBill: [
+    'An earlier row has the same home, period and item, or the same reference',
+    '前面的資料列已有相同的戶別、期別與項目，或相同的銷帳編號',
+  ],
+  reason_zeroAmount: ['No bill is made or changed for NT$0', '金額為 0，不會建立或修改帳單'],
+  reason_billVoided: ['This bill was voided, and stays void', '這筆帳單已作廢，維持不變'],
+  reason_paidBillKept: ['Already paid, so its amount stays as it was', '帳單已繳，金額維持不變'],
+  reason_barcodeCheck: [
+    'The barcode’s check characters are not the usual ones',
+    '條碼檢查碼與一般規則不符',
+  ],
+  reason_barcodeAmount: ['The barcode asks for another amount', '條碼金額與帳單不同'],
+  reason_barcodeLastDay: ['The barcode expires before the due date', '條碼的代收期限早於繳費期限'],
+  reason_alreadyRecorded: [
+    'Already recorded, by an earlier file or row',
+    '先前的檔案或資料列已入帳',
+  ],
+  reason_transactionReused: [
+    'This transaction was recorded with another day or amount; tick if it is a new payment',
+    '相同交易序號已以不同日期或金額入帳，若是另一筆款項請勾選',
+  ],
+  reason_topUp: ['Phone top-up', '外線儲值'],
+  reason_short: treasury.problem_short,
+  reason_overpaid: treasury.problem_overpaid,
+  reason_repeated: treasury.problem_repeated,
+  reason_unmatched: treasury.problem_unmatched,
 } satisfies Texts;

@@ -29,4 +29,7 @@ export const inbox = {
   issue_open: ['{{home}} wrote about an issue', '{{home}} 有報修待回覆'],
   issue_replied: ['The committee replied to your issue', '管委會已回覆您的報修'],
   issue_closed: ['An issue of {{home}} was closed', '{{home}} 的報修已結案'],
+  bill_issued: ['New bill: {{amount}}', '新帳單：{{amount}}'],
+  bill_paid: ['Payment received: {{amount}}', '已收到您的款項：{{amount}}'],
+  billReminder: ['Reminder: {{amount}} is unpaid', '繳費提醒：尚有 {{amount}} 未繳'],
 } satisfies Texts;

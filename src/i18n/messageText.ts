@@ -1,4 +1,4 @@
-import type { MessageContent } from '@menkou/contract';
+import { formatMoney, type MessageContent } from '@menkou/contract';
 import { joinDetails, type Formatter } from './formatter';
 
 export function getMessageText(
@@ -28,6 +28,13 @@ export function getMessageText(
         title: t(`inbox.issue_${content.status}`, { home: formatter.formatHome(content.home) }),
         body: content.excerpt,
       };
+    case 'bill':
+      return {
+        title: t(`inbox.bill_${content.event}`, { amount: formatMoney(content.amount) }),
+        body: joinDetails(formatter.formatMonth(content.period), content.item),
+      };
+    case 'billReminder':
+      return { title: t('inbox.billReminder', { amount: formatMoney(content.amount) }), body: '' };
     default:
       // A newer server may send a type that this version of the app does not know.
       content satisfies never;

@@ -81,4 +81,5 @@ export const office = {
   missingReadings: ['Missing gas readings', '尚未回報的瓦斯度數'],
   offlineDoors: ['Offline doors', '離線的門口機'],
   firstStep: ['Start with your list of residents.', '請先從住戶名冊開始。'],
+  money: ['Money', '財務'],
 } satisfies Texts;

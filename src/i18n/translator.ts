@@ -4,6 +4,7 @@ import { createInstance } from 'i18next';
 import { account } from './account';
 import { attachments } from './attachments';
 import { audit } from './audit';
+import { bills } from './bills';
 import { calls } from './calls';
 import { common } from './common';
 import { desk } from './desk';
@@ -17,13 +18,18 @@ import { issues } from './issues';
 import { notices } from './notices';
 import { office } from './office';
 import { panel } from './panel';
+import { phone } from './phone';
 import { schedules } from './schedules';
 import { signIn } from './signIn';
 import { stations } from './stations';
 import type { Texts } from './texts';
+import { treasury } from './treasury';
 import { votes } from './votes';
 
 const TEXTS_BY_FEATURE = {
+  phone,
+  treasury,
+  bills,
   issues,
   gas,
   votes,

@@ -56,6 +56,10 @@ export class CallController {
     return this.placeCall(() => this.connection.sendCommand('startCall', { target }));
   }
 
+  dialOutside(number: string): Promise<void> {
+    return this.placeCall(() => this.connection.sendCommand('dialOutside', { number }));
+  }
+
   /** A panel rings without waiting for its camera, and even if it has none. */
   async ringFromDoor(target: CallTarget): Promise<void> {
     this.openCaptures();

@@ -4,6 +4,7 @@ import { createSocketIoOpener } from '../../data/socketIo';
 import type { Platform } from '../../domain/platform';
 import type { PlatformViews } from '../../domain/views';
 import { nativeBiometrics } from './nativeBiometrics';
+import { maximizeBrightness } from './nativeBrightness';
 import { createNativeCallAudio } from './nativeCallAudio';
 import { NativeDateTimeInput } from './NativeDateTimeInput';
 import { nativeFiles } from './nativeFiles';
@@ -44,6 +45,7 @@ export function createNativePlatform(serverUrl: string): Platform {
       return () => InCallManager.setKeepScreenOn(false);
     },
     openSystemSettings: () => Linking.openSettings(),
+    maximizeBrightness,
     biometrics: nativeBiometrics,
   };
 }

@@ -23,6 +23,9 @@ export function createServices(client: HttpClient) {
     votes: createService(client, contract.voteEndpoints),
     gas: createService(client, contract.gasEndpoints),
     issues: createService(client, contract.issueEndpoints),
+    bills: createService(client, contract.billEndpoints),
+    treasury: createService(client, contract.treasuryEndpoints),
+    phone: createService(client, contract.phoneEndpoints),
   };
 }
 

@@ -1,7 +1,7 @@
 import { Fragment, useState, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useIsWide } from '../hooks/useIsWide';
-import { DetailPaneContext, useScreenNavigation } from '../navigation/navigation';
+import { DetailPaneContext, useIsDetailPane, useScreenNavigation } from '../navigation/navigation';
 import type { DetailScreenName } from '../navigation/screenParams';
 import { useFormatter, usePalette } from '../providers/contexts';
 import type { ListRowProps } from './ListRow';
@@ -21,7 +21,8 @@ export function ListDetailLayout({ detailScreen, renderDetail, children }: ListD
   const { t } = useFormatter();
   const { line, page } = usePalette();
   const navigation = useScreenNavigation();
-  const isWide = useIsWide();
+  const isNested = useIsDetailPane();
+  const isWide = useIsWide() && !isNested;
   const [selectedId, setSelectedId] = useState<string | null>(null);
 
   const list = children(id => ({

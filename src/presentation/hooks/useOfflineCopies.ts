@@ -12,6 +12,7 @@ export function useOfflineCopies(): void {
       ...noticeKindSchema.options.map(kind => stores.notices.list({ kind })),
       ...messageKindSchema.options.map(kind => stores.inbox.messages({ kind })),
       stores.votes.list({}),
+      stores.bills.ownBills({}),
       stores.schedules.list({}),
       stores.doors.stations({}),
     ];

@@ -1,4 +1,5 @@
 import type {
+  Bill,
   Home,
   HomeReading,
   ImportKind,
@@ -6,6 +7,8 @@ import type {
   MessageKind,
   Notice,
   NoticeKind,
+  Payment,
+  PhoneRate,
   Schedule,
   StationSettings,
   Vote,
@@ -57,6 +60,21 @@ export type ScreenParams = {
   Issues: { isQueue: boolean };
   Issue: ById;
   IssueForm: undefined;
+  Bills: { home?: Home };
+  Bill: ById;
+  BillForm: { period: string; bill?: Bill };
+  BillReason: { billId: string; action: 'reopenBill' | 'voidBill' };
+  Treasury: undefined;
+  CopyBills: { period: string };
+  Payments: undefined;
+  Settlement: { payment: Payment };
+  BillingSettings: undefined;
+  Dialer: undefined;
+  TopUp: undefined;
+  PhoneRates: undefined;
+  PhoneRateForm: { rate?: PhoneRate };
+  PhoneBalances: undefined;
+  CashTopUp: undefined;
 };
 
 export type ScreenName = keyof ScreenParams;

@@ -1,6 +1,10 @@
 import type { ComponentType } from 'react';
 import { AccountScreen } from '../screens/account/AccountScreen';
 import { DevicesScreen } from '../screens/account/DevicesScreen';
+import { BillFormScreen } from '../screens/bills/BillFormScreen';
+import { BillReasonScreen } from '../screens/bills/BillReasonScreen';
+import { BillScreen } from '../screens/bills/BillScreen';
+import { BillsScreen } from '../screens/bills/BillsScreen';
 import { DeskScreen } from '../screens/desk/DeskScreen';
 import { LogScreen } from '../screens/desk/LogScreen';
 import { ParcelScreen } from '../screens/desk/ParcelScreen';
@@ -30,12 +34,23 @@ import { NoticesScreen } from '../screens/notices/NoticesScreen';
 import { AuditLogScreen } from '../screens/office/AuditLogScreen';
 import { CommunityFormScreen } from '../screens/office/CommunityFormScreen';
 import { OfficeScreen } from '../screens/office/OfficeScreen';
+import { CashTopUpScreen } from '../screens/phone/CashTopUpScreen';
+import { DialerScreen } from '../screens/phone/DialerScreen';
+import { PhoneBalancesScreen } from '../screens/phone/PhoneBalancesScreen';
+import { PhoneRateFormScreen } from '../screens/phone/PhoneRateFormScreen';
+import { PhoneRatesScreen } from '../screens/phone/PhoneRatesScreen';
+import { TopUpScreen } from '../screens/phone/TopUpScreen';
 import { ScheduleFormScreen } from '../screens/schedules/ScheduleFormScreen';
 import { SchedulesScreen } from '../screens/schedules/SchedulesScreen';
 import { RelayFormScreen } from '../screens/stations/RelayFormScreen';
 import { StationFormScreen } from '../screens/stations/StationFormScreen';
 import { StationScreen } from '../screens/stations/StationScreen';
 import { StationsScreen } from '../screens/stations/StationsScreen';
+import { BillingSettingsScreen } from '../screens/treasury/BillingSettingsScreen';
+import { CopyBillsScreen } from '../screens/treasury/CopyBillsScreen';
+import { PaymentsScreen } from '../screens/treasury/PaymentsScreen';
+import { SettlementScreen } from '../screens/treasury/SettlementScreen';
+import { TreasuryScreen } from '../screens/treasury/TreasuryScreen';
 import { VoteFormScreen } from '../screens/votes/VoteFormScreen';
 import { VoteScreen } from '../screens/votes/VoteScreen';
 import { VotesScreen } from '../screens/votes/VotesScreen';
@@ -82,4 +97,19 @@ export const SCREENS: { [Name in ScreenName]: ComponentType<ScreenProps<Name>> }
   Issues: IssuesScreen,
   Issue: IssueScreen,
   IssueForm: IssueFormScreen,
+  Bills: BillsScreen,
+  Bill: BillScreen,
+  BillForm: BillFormScreen,
+  BillReason: BillReasonScreen,
+  Treasury: TreasuryScreen,
+  CopyBills: CopyBillsScreen,
+  Payments: PaymentsScreen,
+  Settlement: SettlementScreen,
+  BillingSettings: BillingSettingsScreen,
+  Dialer: DialerScreen,
+  TopUp: TopUpScreen,
+  PhoneRates: PhoneRatesScreen,
+  PhoneRateForm: PhoneRateFormScreen,
+  PhoneBalances: PhoneBalancesScreen,
+  CashTopUp: CashTopUpScreen,
 };

@@ -1,6 +1,7 @@
 import type { Session } from '../../runtime/session';
 import { createAccountStore } from './account.store';
 import { createAttachmentsStore } from './attachments.store';
+import { createBillsStore } from './bills.store';
 import { createDeskStore } from './desk.store';
 import { createDoorsStore } from './doors.store';
 import { createGasStore } from './gas.store';
@@ -11,7 +12,9 @@ import { createIssuesStore } from './issues.store';
 import { createNoticesStore } from './notices.store';
 import { createOfficeStore } from './office.store';
 import { createOverviewStore } from './overview.store';
+import { createPhoneStore } from './phone.store';
 import { createSchedulesStore } from './schedules.store';
+import { createTreasuryStore } from './treasury.store';
 import { createVotesStore } from './votes.store';
 
 /** Each feature's resources (zustand stores of server data) and actions, for one session. */
@@ -31,6 +34,9 @@ export function createStores(session: Session) {
     votes: createVotesStore(session),
     gas: createGasStore(session),
     issues: createIssuesStore(session),
+    bills: createBillsStore(session),
+    treasury: createTreasuryStore(session),
+    phone: createPhoneStore(session),
   };
 }
 

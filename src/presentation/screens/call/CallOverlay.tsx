@@ -4,6 +4,7 @@ import { BackHandler, Keyboard, Platform, StatusBar, StyleSheet, View } from 're
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useStore } from 'zustand';
 import { isCallLive } from '../../../domain/callStatus';
+import { Banner } from '../../components/Banner';
 import { Button } from '../../components/Button';
 import { IconCircle } from '../../components/IconCircle';
 import { Column, Row } from '../../components/Stack';
@@ -16,6 +17,7 @@ import { PARTY_ICONS } from '../intercom/partyIcons';
 import { CallControls } from './CallControls';
 import { CallNotices } from './CallNotices';
 import { CallStatusText } from './CallStatusText';
+import { ToneKeypad } from './ToneKeypad';
 
 function UnlockButton({ stationId, label }: { stationId: string; label: string }) {
   const { t } = useFormatter();
@@ -37,6 +39,7 @@ function CallScreen({ call }: { call: CallSnapshot }) {
   const insets = useSafeAreaInsets();
   const video = useStore(useSession().call.store, state => state.video);
   const { peer } = call;
+  const hasKeypad = peer.kind === 'outside' && call.state === 'active';
   const backdrop = video && styles.overVideo;
   return (
     <View
@@ -52,11 +55,13 @@ function CallScreen({ call }: { call: CallSnapshot }) {
         <CallStatusText call={call} />
       </Column>
       <View style={styles.middle}>
-        {!video && <IconCircle icon={PARTY_ICONS[peer.kind]} size="huge" />}
+        {!video && !hasKeypad && <IconCircle icon={PARTY_ICONS[peer.kind]} size="huge" />}
       </View>
       <View style={[styles.bar, backdrop, { paddingBottom: insets.bottom + space.lg }]}>
         <Column gap="lg" style={styles.controls}>
           <CallNotices />
+          {hasKeypad && call.isLastMinute && <Banner tone="warning" text={t('phone.lastMinute')} />}
+          {hasKeypad && <ToneKeypad />}
           {peer.kind === 'station' && isCallLive(call) && <UnlockButton {...peer} />}
           <Row align="flex-start">
             <CallControls call={call} />

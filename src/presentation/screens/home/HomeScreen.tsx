@@ -6,11 +6,13 @@ import { RowGroup } from '../../components/RowGroup';
 import { Screen } from '../../components/Screen';
 import { Section } from '../../components/Section';
 import { TwoColumns } from '../../components/TwoColumns';
+import { useMember } from '../../hooks/useIdentity';
 import { useResource } from '../../hooks/useResource';
 import { useScreenNavigation } from '../../navigation/navigation';
 import { useFormatter, useStores } from '../../providers/contexts';
 import { NoticeRow } from '../notices/NoticeRow';
 import { VoteRow } from '../votes/VoteRow';
+import { AmountDueCard } from './AmountDueCard';
 import { HomeHeader } from './HomeHeader';
 import { HomeTiles } from './HomeTiles';
 import { RingWarning } from './RingWarning';
@@ -66,7 +68,10 @@ function HomeSummary({ overview }: { overview: HomeOverview }) {
     overview.openVotes.filter(vote => !vote.choice).length;
   return (
     <>
-      {waitingCount === 0 && <Banner tone="good" text={t('home.nothingWaiting')} />}
+      {useMember().home && <AmountDueCard due={overview.due} />}
+      {waitingCount === 0 && overview.due.amount === 0 && (
+        <Banner tone="good" text={t('home.nothingWaiting')} />
+      )}
       <UnreadSummary counts={overview.unreadCounts} />
     </>
   );

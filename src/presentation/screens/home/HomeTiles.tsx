@@ -37,6 +37,14 @@ export function HomeTiles() {
         count={overview?.waitingParcelCount}
         onPress={() => navigate('Inbox', { kind: 'parcel' })}
       />
+      {hasHome && (
+        <Tile
+          icon="receipt-long"
+          tone="good"
+          label={t('bills.title')}
+          onPress={() => navigate('Bills', {})}
+        />
+      )}
       <Tile
         icon="how-to-vote"
         tone="brand"
@@ -57,6 +65,14 @@ export function HomeTiles() {
           tone="warning"
           label={t('issues.title')}
           onPress={() => navigate('Issues', { isQueue: false })}
+        />
+      )}
+      {hasHome && (
+        <Tile
+          icon="dialpad"
+          tone="brand"
+          label={t('phone.title')}
+          onPress={() => navigate('Dialer')}
         />
       )}
       <Tile

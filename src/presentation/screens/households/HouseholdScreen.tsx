@@ -43,6 +43,12 @@ function HouseholdDetail({ household }: { household: Household }) {
         label={t('office.editAddress')}
         onPress={() => navigate('HouseholdForm', { home: household })}
       />
+      <Button
+        variant="tinted"
+        icon="receipt-long"
+        label={t('bills.bills')}
+        onPress={() => navigate('Bills', { home: household })}
+      />
       {members.length > 0 ? (
         <DestructiveButton
           label={t('office.moveOut')}

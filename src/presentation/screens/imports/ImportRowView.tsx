@@ -1,4 +1,4 @@
-import type { ImportRow, RowOutcome, RowReason } from '@menkou/contract';
+import { formatMoney, type ImportRow, type RowOutcome, type RowReason } from '@menkou/contract';
 import { toggleItem } from '../../../domain/toggleItem';
 import { joinDetails } from '../../../i18n/formatter';
 import { ListRow } from '../../components/ListRow';
@@ -9,12 +9,13 @@ import type { PendingImport } from './useImport';
 export const OUTCOME_TONES: Record<RowOutcome, Tone> = {
   fault: 'danger',
   needsApproval: 'warning',
+  toSettle: 'warning',
   add: 'good',
   change: 'info',
   unchanged: 'neutral',
 };
 
-const APPROVABLE_REASONS: RowReason[] = ['wasRemoved', 'replacesVoter'];
+const APPROVABLE_REASONS: RowReason[] = ['wasRemoved', 'replacesVoter', 'transactionReused'];
 
 interface ImportRowViewProps {
   row: ImportRow;
@@ -43,6 +44,7 @@ export function ImportRowView({ row, pending, onChange }: ImportRowViewProps) {
         cell?.text,
         ...reasons.map(reason => t(`imports.reason_${reason}`)),
       )}
+      value={row.amount === undefined ? undefined : formatMoney(row.amount)}
       pill={{ tone: OUTCOME_TONES[outcome], label: t(`imports.outcome_${outcome}`) }}
       {...checkbox}
     />

@@ -1,4 +1,4 @@
-import { IMPORT_COLUMNS, rowOutcomeSchema, type ImportKind } from '@menkou/contract';
+import { formatMoney, IMPORT_COLUMNS, rowOutcomeSchema, type ImportKind } from '@menkou/contract';
 import { useState } from 'react';
 import { ActionButton } from '../../components/ActionButton';
 import { Banner } from '../../components/Banner';
@@ -7,6 +7,7 @@ import { ChoicePills } from '../../components/ChoicePills';
 import { Field } from '../../components/form/Field';
 import { Pill } from '../../components/Pill';
 import { Row } from '../../components/Stack';
+import { Text } from '../../components/Text';
 import { useScreenNavigation } from '../../navigation/navigation';
 import { useFormatter } from '../../providers/contexts';
 import { ColumnPickers } from './ColumnPickers';
@@ -32,7 +33,8 @@ export function ImportSummary({
   const { t } = useFormatter();
   const { goBack } = useScreenNavigation();
   const [showsColumns, setShowsColumns] = useState(false);
-  const { sheetChoices, unresolvedColumns, headers, columns, counts, rows } = pending.preview;
+  const { sheetChoices, unresolvedColumns, headers, columns, counts, rows, totalAmount } =
+    pending.preview;
 
   if (sheetChoices.length > 0) {
     const choices = sheetChoices.map(value => ({ value, label: value }));
@@ -63,6 +65,11 @@ export function ImportSummary({
     counts.unchanged + counts.needsApproval === rows.length ? t('imports.nothingToDo') : null;
   return (
     <>
+      {kind !== 'roster' && (
+        <Text variant="heading">
+          {t('imports.total', { count: rows.length, amount: formatMoney(totalAmount) })}
+        </Text>
+      )}
       <Row wraps>
         {rowOutcomeSchema.options
           .filter(outcome => counts[outcome] > 0)

@@ -1,10 +1,8 @@
 import { inboxEndpoints } from '@menkou/contract';
-import { useEffect } from 'react';
-import { ChoiceField } from '../../components/form/ChoiceField';
 import { FormScreen } from '../../components/form/FormScreen';
 import { HomeField } from '../../components/form/HomeField';
+import { HomeMemberField } from '../../components/form/HomeMemberField';
 import { TextField } from '../../components/form/TextField';
-import { ResourceView } from '../../components/ResourceView';
 import { useServerForm } from '../../hooks/useServerForm';
 import { useFormatter, useStores } from '../../providers/contexts';
 
@@ -16,10 +14,8 @@ export function MessageFormScreen() {
     defaultValues: { memberId: null, title: '', body: '' },
     submit: inbox.sendMessage,
   });
-  const { control, setValue } = form;
+  const { control } = form;
   const householdId = form.watch('householdId');
-
-  useEffect(() => setValue('memberId', null), [householdId, setValue]);
 
   return (
     <FormScreen
@@ -30,19 +26,13 @@ export function MessageFormScreen() {
     >
       <HomeField control={control} name="householdId" />
       {householdId && (
-        <ResourceView resource={inbox.recipients({ id: householdId })}>
-          {({ items }) => (
-            <ChoiceField
-              control={control}
-              name="memberId"
-              label={t('inbox.to')}
-              choices={[
-                { value: null, label: t('inbox.wholeHome') },
-                ...items.map(({ id, displayName }) => ({ value: id, label: displayName })),
-              ]}
-            />
-          )}
-        </ResourceView>
+        <HomeMemberField
+          control={control}
+          name="memberId"
+          label={t('inbox.to')}
+          householdId={householdId}
+          nobodyLabel={t('inbox.wholeHome')}
+        />
       )}
       <TextField control={control} name="title" label={t('common.title')} />
       <TextField control={control} name="body" label={t('common.body')} multiline />

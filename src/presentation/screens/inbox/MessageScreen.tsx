@@ -10,6 +10,8 @@ import { usePlaceCall } from '../../hooks/usePlaceCall';
 import { useResource } from '../../hooks/useResource';
 import type { ScreenProps } from '../../navigation/screenParams';
 import { useFormatter, useStores } from '../../providers/contexts';
+import { BillScreen } from '../bills/BillScreen';
+import { BillsScreen } from '../bills/BillsScreen';
 import { ParcelDetails } from '../desk/ParcelDetails';
 import { GasScreen } from '../gas/GasScreen';
 import { IssueScreen } from '../issues/IssueScreen';
@@ -68,6 +70,10 @@ export function MessageScreen({ id }: ScreenProps<'Message'>) {
       return <VoteScreen id={data.content.voteId} />;
     case 'issue':
       return <IssueScreen id={data.content.issueId} />;
+    case 'bill':
+      return <BillScreen id={data.content.billId} />;
+    case 'billReminder':
+      return <BillsScreen />;
     case 'gasReminder':
       return <GasScreen />;
     default:

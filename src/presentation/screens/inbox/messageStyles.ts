@@ -7,6 +7,8 @@ const CONTENT_STYLES: Partial<Record<MessageContent['type'], { icon: IconName; t
   vote: { icon: 'how-to-vote', tone: 'brand' },
   gasReminder: { icon: 'gas-meter', tone: 'info' },
   issue: { icon: 'build', tone: 'warning' },
+  bill: { icon: 'receipt-long', tone: 'good' },
+  billReminder: { icon: 'receipt-long', tone: 'danger' },
   missedCall: { icon: 'phone-missed', tone: 'danger' },
   unansweredCall: { icon: 'call-made', tone: 'neutral' },
 };

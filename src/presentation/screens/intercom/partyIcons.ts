@@ -5,5 +5,6 @@ export const PARTY_ICONS: Record<Party['kind'], IconName> = {
   home: 'home',
   guard: 'support-agent',
   committee: 'groups',
+  outside: 'public',
   station: 'doorbell',
 };

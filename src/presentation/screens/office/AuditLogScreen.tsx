@@ -1,4 +1,5 @@
 import {
+  formatMoney,
   formatPhoneNumber,
   memberRoleSchema,
   type AuditChange,
@@ -10,13 +11,23 @@ import { ResourceList } from '../../components/ResourceList';
 import { Screen } from '../../components/Screen';
 import { useFormatter, useStores } from '../../providers/contexts';
 
-function describeChange({ t }: Formatter, { field, from, to }: AuditChange): string {
+function describeChange(
+  { t, formatDay, formatMonth }: Formatter,
+  { field, from, to }: AuditChange,
+): string {
+  const formatters: Partial<Record<typeof field, (value: string) => string>> = {
+    phone: formatPhoneNumber,
+    period: formatMonth,
+    dueDate: formatDay,
+    amount: value => formatMoney(Number(value)),
+  };
+
   function formatValue(value: string): string {
     const role = field === 'role' && memberRoleSchema.safeParse(value).data;
     if (role) {
       return t(`common.role_${role}`);
     }
-    return field === 'phone' ? formatPhoneNumber(value) : value || '—';
+    return value ? (formatters[field]?.(value) ?? value) : '—';
   }
   return `${t(`audit.field_${field}`)}: ${from && `${formatValue(from)} → `}${formatValue(to)}`;
 }

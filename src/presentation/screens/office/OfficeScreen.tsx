@@ -22,6 +22,13 @@ function AttentionList({ overview }: { overview: OfficeOverview }) {
       onPress: () => navigate('Issues', { isQueue: true }),
     },
     {
+      count: overview.unsettledPaymentCount,
+      icon: 'rule',
+      tone: 'good',
+      title: t('treasury.paymentsToSettle'),
+      onPress: () => navigate('Payments'),
+    },
+    {
       count: overview.openVoteCount,
       icon: 'how-to-vote',
       tone: 'brand',

@@ -58,6 +58,32 @@ export function OfficeTiles() {
           onPress={() => navigate('Log')}
         />
       </TileSection>
+      <TileSection title={t('office.money')}>
+        <Tile
+          icon="receipt-long"
+          tone="good"
+          label={t('bills.title')}
+          onPress={() => navigate('Treasury')}
+        />
+        <Tile
+          icon="storefront"
+          tone="warning"
+          label={t('treasury.settings')}
+          onPress={() => navigate('BillingSettings')}
+        />
+        <Tile
+          icon="public"
+          tone="brand"
+          label={t('phone.rates')}
+          onPress={() => navigate('PhoneRates')}
+        />
+        <Tile
+          icon="savings"
+          tone="info"
+          label={t('phone.balances')}
+          onPress={() => navigate('PhoneBalances')}
+        />
+      </TileSection>
       <TileSection title={t('office.people')}>
         <Tile
           icon="apartment"

@@ -1,0 +1,38 @@
+import type { Texts } from './texts';
+
+export const phone = {
+  title: ['Phone', '撥打外線'],
+  keypad: ['Keypad', '鍵盤'],
+  history: ['History', '通話紀錄'],
+  number: ['Number to call', '電話號碼'],
+  call: ['Call', '撥號'],
+  deleteDigit: ['Delete the last digit', '刪除一個數字'],
+  balance: ['Balance {{amount}}', '餘額 {{amount}}'],
+  perMinute: ['{{amount}} a minute', '每分鐘 {{amount}}'],
+  emergency: ['Opens your phone’s own dialler', '將以手機本身的電話撥出'],
+  lastMinute: ['Your balance runs out at the end of this minute.', '餘額將在這一分鐘結束時用完。'],
+  noCallsHint: [
+    'Your outside calls, with their length and cost, appear here.',
+    '外線通話的時間與費用會顯示在這裡。',
+  ],
+  topUp: ['Top up', '儲值'],
+  getBarcode: ['Get a store barcode', '產生超商條碼'],
+  anotherAmount: ['Another amount', '改用其他金額'],
+  rates: ['Call rates', '外線費率'],
+  noRates: ['No rates yet', '還沒有費率'],
+  noRatesHint: ['Only numbers that have a rate can be called.', '只有設定了費率的號碼才能撥打。'],
+  addRate: ['Add a rate', '新增費率'],
+  prefix: ['Prefix', '號碼開頭'],
+  prefixHint: [
+    'With the country code, such as +8869. The longest matching prefix applies.',
+    '請包含國碼，例如 +8869。以最長的相符開頭計費。',
+  ],
+  destination: ['Destination', '名稱'],
+  price: ['NT$ a minute', '每分鐘費用（元）'],
+  deleteRate: ['Delete this rate', '刪除這筆費率'],
+  balances: ['Phone credit', '外線餘額'],
+  noBalances: ['Nobody has phone credit', '目前沒有人有餘額'],
+  cashTopUp: ['Top up in cash', '現金儲值'],
+  refund: ['Refund', '退款'],
+  refundTitle: ['Paid {{amount}} back to {{name}}?', '已將 {{amount}} 退還給 {{name}} 嗎？'],
+} satisfies Texts;

@@ -1,0 +1,52 @@
+import type { Texts } from './texts';
+
+export const treasury = {
+  byPeriod: ['By period', '依期別'],
+  owing: ['Owing', '欠繳戶'],
+  byHome: ['All homes', '所有住戶'],
+  collected: ['Collected', '已收'],
+  outstanding: ['Outstanding', '未收'],
+  nobodyOwes: ['Nobody owes anything', '沒有欠繳的住戶'],
+  remind: ['Remind those who owe', '提醒欠繳住戶'],
+  copy: ['Copy last period', '複製上期'],
+  copyHint: [
+    'Issues the bills of {{from}} again for {{to}}, and notifies each home.',
+    '以 {{from}} 的帳單產生 {{to}} 的帳單，並通知各戶。',
+  ],
+  keepsReferences: ['Keep the references', '沿用銷帳編號'],
+  keepsReferencesHint: [
+    'Only if your bank gives each home the same reference every month.',
+    '僅適用於每戶銷帳編號固定不變的情況。',
+  ],
+  payments: ['Payments', '收款紀錄'],
+  toSettle: ['To settle', '待處理'],
+  paymentsToSettle: ['Payments to settle', '待處理的款項'],
+  noPayments: ['No payments here', '沒有收款紀錄'],
+  cash: ['Cash', '現金'],
+  settle: ['Settle a payment', '處理款項'],
+  note: ['How was it settled?', '處理方式'],
+  noteHint: [
+    'For example: refunded in cash, or the rest was paid at the office.',
+    '例如：已退還現金、差額已至管理室補繳。',
+  ],
+  alsoPay: ['Also mark a bill as paid', '同時將帳單設為已繳'],
+  noBill: ['None', '不用'],
+  problem_short: ['Short', '金額不足'],
+  problem_overpaid: ['Overpaid', '溢繳'],
+  problem_repeated: ['Paid again', '重複繳費'],
+  problem_unmatched: ['No such reference', '查無銷帳編號'],
+  problem_reversed: ['Undone', '已沖銷'],
+  settings: ['Store barcodes', '超商代收'],
+  collectionCode: ['Collection code', '代收項目代號'],
+  collectionCodeHint: [
+    'The 3 characters in your contract with the bank. Leave empty to use only barcodes that the bank sends.',
+    '銀行代收合約上的 3 碼代號。留空則只使用銀行提供的條碼。',
+  ],
+  graceDays: ['Days collectable after the due date', '逾期後仍可代收的天數'],
+  maxAmount: ['Largest amount for this code', '此代號的代收上限'],
+  topUpPrefix: ['Start of top-up references', '儲值銷帳編號前置碼'],
+  topUpPrefixHint: [
+    'Only if your bank requires one. Up to 8 characters.',
+    '銀行有規定時才需填寫，最多 8 碼。',
+  ],
+} satisfies Texts;

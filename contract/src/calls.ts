@@ -19,6 +19,8 @@ export const partySchema = z.discriminatedUnion('kind', [
     stationId: idSchema,
     label: z.string(),
     hasVideo: z.boolean(),
+    /** The home that the visitor rang before the guard. */
+    requestedHome: homeSchema.optional(),
   }),
 ]);
 

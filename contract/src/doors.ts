@@ -15,6 +15,8 @@ import { MINUTE_MS } from './time';
 /** How long after a door call ends its home may still unlock. */
 export const UNLOCK_WINDOW_MS = MINUTE_MS;
 
+export const VISITOR_PICTURE_DAYS = 30;
+
 export const doorStationSchema = z.object({
   id: idSchema,
   label: z.string(),
@@ -40,6 +42,7 @@ const doorEventSchema = z.object({
   actorMemberId: idSchema.nullable(),
   actorName: z.string().nullable(),
   outcome: unlockOutcomeSchema.nullable(),
+  pictureId: idSchema.nullable(),
   at: z.string(),
 });
 

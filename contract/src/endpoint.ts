@@ -33,7 +33,8 @@ export type Topic =
   | 'issues'
   | 'bills'
   | 'phone'
-  | 'phoneRates';
+  | 'phoneRates'
+  | 'nearby';
 
 export interface Endpoint {
   method: 'GET' | 'POST' | 'PUT' | 'PATCH' | 'DELETE';

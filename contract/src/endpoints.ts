@@ -8,8 +8,9 @@ import { gasEndpoints } from './gas';
 import { directoryEndpoints } from './homes';
 import { householdEndpoints, membershipEndpoints } from './households';
 import { importEndpoints } from './imports';
-import { inboxEndpoints } from './inbox';
+import { fallbackEndpoints, inboxEndpoints } from './inbox';
 import { issueEndpoints } from './issues';
+import { nearbyEndpoints } from './nearby';
 import { noticeEndpoints } from './notices';
 import { overviewEndpoints } from './overview';
 import { phoneEndpoints } from './phone';
@@ -43,4 +44,6 @@ export const endpoints = {
   ...billEndpoints,
   ...treasuryEndpoints,
   ...phoneEndpoints,
+  ...nearbyEndpoints,
+  ...fallbackEndpoints,
 };

@@ -12,7 +12,14 @@ import {
   pageInputSchema,
 } from './common';
 import { parcelSchema } from './desk';
-import { MEMBERS, STAFF, type EndpointGroup } from './endpoint';
+import {
+  ADMINS,
+  MEMBERS,
+  RESIDENTS,
+  RESIDENTS_AND_ADMINS,
+  STAFF,
+  type EndpointGroup,
+} from './endpoint';
 import { homeSchema } from './homes';
 import { issueStatusSchema } from './issues';
 
@@ -52,7 +59,7 @@ const messageContentSchema = z.discriminatedUnion('type', [
     amount: z.number(),
   }),
   z.object({ type: z.literal('billReminder'), amount: z.number() }),
-  z.object({ type: z.literal('missedCall'), peer: partySchema }),
+  z.object({ type: z.literal('missedCall'), peer: partySchema, pictureId: idSchema.optional() }),
   z.object({ type: z.literal('unansweredCall'), peer: partySchema }),
 ]);
 
@@ -141,5 +148,37 @@ export const inboxEndpoints = {
       body: createOptionalTextSchema(2000),
     }),
     output: byIdSchema,
+  },
+} satisfies EndpointGroup;
+
+const switchSchema = z.object({ isOn: z.boolean() });
+
+/** Delivery by e-mail or SMS when none of a home's devices can be reached. */
+export const fallbackEndpoints = {
+  getFallbackSettings: {
+    method: 'GET',
+    path: '/fallback',
+    access: RESIDENTS_AND_ADMINS,
+    input: emptySchema,
+    output: z.object({
+      isOn: z.boolean(),
+      channel: z.enum(['email', 'sms']).nullable() /** Null when the server has no SMS gateway. */,
+      isSmsOn: z.boolean().nullable(),
+    }),
+    topics: ['session'],
+  },
+  setOwnFallback: {
+    method: 'PUT',
+    path: '/fallback',
+    access: RESIDENTS,
+    input: switchSchema,
+    output: noOutputSchema,
+  },
+  setSmsFallback: {
+    method: 'PUT',
+    path: '/fallback/sms',
+    access: ADMINS,
+    input: switchSchema,
+    output: noOutputSchema,
   },
 } satisfies EndpointGroup;

@@ -17,6 +17,7 @@ export * from './imports';
 export * from './inbox';
 export * from './issues';
 export * from './money';
+export * from './nearby';
 export * from './notices';
 export * from './overview';
 export * from './phone';

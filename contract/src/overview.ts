@@ -2,6 +2,7 @@ import { z } from 'zod';
 import { emptySchema } from './common';
 import { ADMINS, RESIDENTS_AND_ADMINS, type EndpointGroup } from './endpoint';
 import { unreadCountsSchema } from './inbox';
+import { adSlotSchema } from './nearby';
 import { noticeSummarySchema } from './notices';
 import { voteSummarySchema } from './votes';
 
@@ -9,6 +10,7 @@ const homeOverviewSchema = z.object({
   unreadCounts: unreadCountsSchema,
   waitingParcelCount: z.number(),
   due: z.object({ amount: z.number(), earliestDueDate: z.string().nullable() }),
+  ad: adSlotSchema.nullable(),
   openVotes: z.array(voteSummarySchema),
   latestNotices: z.array(noticeSummarySchema),
 });
@@ -33,7 +35,7 @@ export const overviewEndpoints = {
     access: RESIDENTS_AND_ADMINS,
     input: emptySchema,
     output: homeOverviewSchema,
-    topics: ['inbox', 'notices', 'votes', 'bills'],
+    topics: ['inbox', 'notices', 'votes', 'bills', 'nearby'],
   },
   getOfficeOverview: {
     method: 'GET',

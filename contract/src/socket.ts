@@ -1,6 +1,6 @@
 import { z } from 'zod';
 import { callTargetSchema, type DeviceCallState } from './calls';
-import { idSchema, noOutputSchema } from './common';
+import { emptySchema, idSchema, noOutputSchema } from './common';
 import { MEMBERS, MEMBERS_AND_PANELS, RESIDENTS, type AccessRole, type Topic } from './endpoint';
 import type { ErrorBody } from './errors';
 import type { AppNotification } from './inbox';
@@ -40,6 +40,7 @@ export const doorCommands = {
     input: z.object({ target: callTargetSchema }),
     output: callIdSchema,
   },
+  transferToGuard: { access: ['panel'], input: emptySchema, output: callIdSchema },
   /** The token is short-lived and single-use, so a delayed or repeated `unlockDoor` opens nothing. */
   prepareUnlock: {
     access: MEMBERS,

@@ -1,4 +1,4 @@
-import { SECOND_MS, type endpoints, type SocketCommands } from '@menkou/contract';
+import { MINUTE_MS, SECOND_MS, type endpoints, type SocketCommands } from '@menkou/contract';
 import type { Context } from './context';
 import { createAttachmentRoutes } from './features/attachments/attachments.routes';
 import { createAuditRoutes } from './features/audit/audit.routes';
@@ -17,8 +17,11 @@ import { createUnlockService } from './features/doors/unlock.service';
 import { createGasRoutes } from './features/gas/gas.routes';
 import { createDirectoryRoutes } from './features/households/directory.routes';
 import { createHouseholdRoutes } from './features/households/households.routes';
+import { createFallbackRoutes } from './features/inbox/fallback.routes';
+import { createFallbackSender } from './features/inbox/fallback.service';
 import { createInboxRoutes } from './features/inbox/inbox.routes';
 import { createIssueRoutes } from './features/issues/issues.routes';
+import { createNearbyRoutes } from './features/nearby/nearby.routes';
 import { createNoticeRoutes } from './features/notices/notices.routes';
 import { createPhoneCommands } from './features/phone/phone.commands';
 import { createPhoneRoutes } from './features/phone/phone.routes';
@@ -34,6 +37,7 @@ import type { CommandHandlers } from './realtime/commands';
 import { createImportRoutes } from './workflows/imports/imports.routes';
 import { createMembershipRoutes } from './workflows/membership';
 import { createOverviewRoutes } from './workflows/overview';
+import { deleteExpiredData } from './workflows/retention';
 
 /** Puts the features together. The compiler checks that every endpoint and command has a handler. */
 export function createApplication(context: Context, media: MediaServer) {
@@ -66,6 +70,8 @@ export function createApplication(context: Context, media: MediaServer) {
     ...createBillRoutes(context),
     ...createTreasuryRoutes(context),
     ...createPhoneRoutes(context),
+    ...createNearbyRoutes(context),
+    ...createFallbackRoutes(context),
   };
   const handlers: CommandHandlers<SocketCommands> = {
     ...createCallCommands(context, calls),
@@ -75,6 +81,8 @@ export function createApplication(context: Context, media: MediaServer) {
   const stopJobs = startJobs(context, [
     { intervalMs: SECOND_MS, run: sendDueSchedules },
     { intervalMs: SECOND_MS, run: advanceVotes },
+    { intervalMs: SECOND_MS, run: createFallbackSender() },
+    { intervalMs: 10 * MINUTE_MS, run: deleteExpiredData },
   ]);
 
   return {

@@ -9,6 +9,8 @@ import { listStations } from '../features/doors/stations.repository';
 import { getGasPeriod } from '../features/gas/gas.repository';
 import { getUnreadCounts } from '../features/inbox/messages.repository';
 import { countOpenIssues } from '../features/issues/issues.repository';
+import { selectActiveAd } from '../features/nearby/nearby.repository';
+import { getNearbyScope } from '../features/nearby/nearby.routes';
 import { listLatestNotices } from '../features/notices/notices.repository';
 import { listOpenVotes } from '../features/votes/votes.repository';
 import type { Routes } from '../http/routes';
@@ -20,6 +22,7 @@ export function createOverviewRoutes(context: Context): Routes<typeof overviewEn
       unreadCounts: getUnreadCounts(db, actor),
       waitingParcelCount: listPickupCodes(db, actor.occupancyId).length,
       due: getAmountDue(db, actor.householdId),
+      ad: selectActiveAd(db, getNearbyScope(context, actor), 'home'),
       openVotes: listOpenVotes(db, actor, getTimestamp(clock)),
       latestNotices: listLatestNotices(db, actor),
     }),

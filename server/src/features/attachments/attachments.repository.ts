@@ -99,3 +99,8 @@ export function listAttachmentIds(db: Database, recordId: string): string[] {
   );
   return rows.map(row => row.id);
 }
+
+/** Visitor pictures past their lifetime, and uploads that no record came to use. */
+export function deleteExpiredAttachments(db: Database, now: string): void {
+  db.run('DELETE FROM attachments WHERE expires_at <= @now', { now });
+}

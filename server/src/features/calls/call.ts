@@ -16,6 +16,7 @@ export interface CallHooks {
   skipsHistory?: boolean;
   /** Receives the devices' audio while the call is active. */
   onAudio?(rtpPacket: Buffer): void;
+  onVideo?(rtpPacket: Buffer, call: Call): void;
   onFinish?(): void;
   /** The two `record` hooks run inside the transaction that stores the call's new state. */
   recordStart?(): void;
@@ -43,6 +44,8 @@ export interface Call {
   answeredAtMs: number | null;
   endedAtMs: number | null;
   isLastMinute: boolean;
+  /** A picture of the caller, for the missed-call message. */
+  pictureId?: string;
   participants: Set<Participant>;
   declinedMemberIds: Set<string | null>;
   cancelRingTimer: CancelTimer;

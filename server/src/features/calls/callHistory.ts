@@ -34,7 +34,11 @@ function listCalleeInboxes({ db }: Context, { to: { audience } }: Call): Message
 
 function sendMissedCallMessages(context: Context, call: Call): void {
   for (const inbox of listCalleeInboxes(context, call)) {
-    sendMessage(context, inbox, 'personal', { type: 'missedCall', peer: call.from.party });
+    sendMessage(context, inbox, 'personal', {
+      type: 'missedCall',
+      peer: call.from.party,
+      pictureId: call.pictureId,
+    });
   }
   if (call.callerMemberId && call.endReason === 'noAnswer') {
     sendMessage(context, { type: 'member', id: call.callerMemberId }, 'personal', {

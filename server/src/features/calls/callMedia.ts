@@ -22,6 +22,7 @@ function forwardVideo(call: Call, packet: Buffer): void {
       participant.leg?.sendVideo(packet);
     }
   }
+  call.hooks.onVideo?.(packet, call);
 }
 
 export function createParticipantLeg(

@@ -2,6 +2,7 @@ import type { CallSnapshot, WaitingCall } from '@menkou/contract';
 import type { Actor } from '../../actor';
 import type { Context } from '../../context';
 import type { MediaServer } from '../../media/media';
+import { isReachable } from '../inbox/fallback.service';
 import { listCallees, type Call, type Participant } from './call';
 import { createParticipantLeg } from './callMedia';
 
@@ -87,7 +88,7 @@ export class CallRegistry {
     if (eligibleActors.length === 0) {
       // A resident is not told whether a neighbour's phones are connected.
       const isHidden = call.from.party.kind === 'home' && call.to.party.kind !== 'guard';
-      return isHidden ? 'ringing' : 'unreachable';
+      return isHidden || isReachable(this.context, call.to.audience) ? 'ringing' : 'unreachable';
     }
     const isEveryoneBusy =
       listCallees(call).length === 0 &&

@@ -2,6 +2,7 @@ import { randomUUID } from 'node:crypto';
 import type { DoorEvent, LogFilter, Page, UnlockOutcome } from '@menkou/contract';
 import type { MemberActor } from '../../actor';
 import type { Database } from '../../db/database';
+import { selectAttachmentId } from '../attachments/attachments.repository';
 import { buildLogCondition } from '../households/logCondition';
 
 interface NewDoorEvent {
@@ -41,7 +42,8 @@ export function listDoorEvents(
   return db.selectPage(
     `SELECT e.seq, e.id, e.station_id AS doorStationId, s.label AS stationLabel,
             h.home_json AS "home:json", e.type, e.actor_member_id AS actorMemberId,
-            e.actor_name AS actorName, e.outcome, e.at
+            e.actor_name AS actorName, e.outcome, e.at,
+            ${selectAttachmentId('e.id')} AS pictureId
      FROM door_events e JOIN door_stations s ON s.id = e.station_id
      LEFT JOIN households h ON h.id = e.household_id
      WHERE ${condition} AND e.seq < @cursor ORDER BY e.seq DESC LIMIT @limit`,

@@ -50,6 +50,7 @@ export function createDoorCommands(
 ): CommandHandlers<typeof doorCommands> {
   return {
     ringFromDoor: ({ target }, panel) => ({ callId: doorCalls.ringFromDoor(panel, target).id }),
+    transferToGuard: (_input, panel) => ({ callId: doorCalls.transferToGuard(panel).id }),
     prepareUnlock: ({ stationId }, actor) => ({
       unlockToken: unlocks.prepareUnlock(actor, stationId),
     }),

@@ -2,6 +2,7 @@ import type { AppNotification, MessageContent, MessageKind } from '@menkou/contr
 import { getTimestamp } from '../../clock';
 import type { Context } from '../../context';
 import type { Audience } from '../../realtime/connections';
+import { queueFallback } from './fallback.service';
 import * as messages from './messages.repository';
 import { sendPush } from './push';
 
@@ -34,6 +35,7 @@ export function sendMessage(
   });
   connections.publish('inbox', audience);
   sendNotification(context, audience, { id, target: 'message', content });
+  queueFallback(context, audience, id, content);
   return id;
 }
 

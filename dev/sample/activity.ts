@@ -4,6 +4,7 @@ import { listDeskEvents, listNoticeEvents } from './everydayEvents';
 import { listIntercomEvents } from './intercomEvents';
 import type { LoginName } from './logins';
 import { listBillEvents, listPhoneEvents } from './moneyEvents';
+import { listNearbyEvents } from './nearbyEvents';
 import { startSampleServer, type SampleServer, type SampleServerOptions } from './sampleServer';
 import type { SampleActors, SampleEvent } from './timeline';
 
@@ -18,6 +19,7 @@ const EVENT_SOURCES = [
   listIssueEvents,
   listBillEvents,
   listPhoneEvents,
+  listNearbyEvents,
 ];
 
 async function signInActors(server: SampleServer): Promise<SampleActors> {

@@ -28,3 +28,14 @@ export const drawCeilingStain = () =>
      <path fill="#E7D3A8" stroke="#B9935A" stroke-width="7" d="M250 250q-30-110 110-120t190 70q40 90-70 110t-230-60z"/>
      <path fill="#60A5FA" d="M400 330q34 60 0 66-34-6 0-66z"/>`,
   );
+
+export const drawAd = (name: string, offer: string, [dark, light]: string[]) =>
+  renderPicture(
+    1200,
+    400,
+    `<path fill="${light}" d="M0 0h1200v400H0z"/><circle fill="${dark}" opacity=".14" cx="1030" cy="250" r="270"/>
+     <path fill="#FFFFFF" d="M890 210h240v190H890z"/><path fill="${dark}" d="M1040 290h60v110h-60zM915 290h100v64H915z"/>
+     <path fill="${dark}" d="M895 140h230l35 80a30 30 0 0 1-60 0 30 30 0 0 1-60 0 30 30 0 0 1-60 0 30 30 0 0 1-60 0 30 30 0 0 1-60 0z"/>
+     <text x="70" y="185" font-size="96" font-weight="bold" fill="${dark}">${name}</text>
+     <text x="74" y="285" font-size="52" fill="#1E293B">${offer}</text>`,
+  );

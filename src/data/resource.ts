@@ -1,7 +1,10 @@
-import { MAX_PAGE_SIZE, PAGE_SIZE, type ApiError, type Page } from '@menkou/contract';
+import { MAX_PAGE_SIZE, MINUTE_MS, PAGE_SIZE, type ApiError, type Page } from '@menkou/contract';
 import { createStore, type StoreApi } from 'zustand/vanilla';
 import { hasErrorCode, toApiError } from '../domain/errors';
 import type { Unsubscribe } from '../domain/platform';
+
+/** Some data changes with the time alone, such as a gas period or a promotion, and no topic says so. */
+const MAX_AGE_ON_OPEN_MS = MINUTE_MS;
 
 export interface ResourceState<Data> {
   data: Data | undefined;
@@ -46,6 +49,7 @@ export function createResource<Data>({
   let retainCount = 0;
   let isStale = true;
   let latestRequestId = 0;
+  let refreshedAtMs = 0;
 
   async function load(
     getData: () => Promise<Data>,
@@ -76,6 +80,7 @@ export function createResource<Data>({
 
   function refresh(): Promise<void> {
     isStale = false;
+    refreshedAtMs = Date.now();
     const { data } = store.getState();
     // Refetch as many rows as are shown, so the list keeps its scroll position.
     const paging = isPage(data)
@@ -114,6 +119,7 @@ export function createResource<Data>({
     },
     retain() {
       retainCount += 1;
+      isStale ||= Date.now() - refreshedAtMs > MAX_AGE_ON_OPEN_MS;
       refreshIfNeeded();
       return () => {
         retainCount -= 1;

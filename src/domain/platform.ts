@@ -1,5 +1,6 @@
 import type { DeviceDescription } from '@menkou/contract';
 import type { Files, Photos } from './files';
+import type { LocationSource } from './location';
 import type { Notifier, PushGateway } from './notifications';
 import type { RingPermissions } from './permissions';
 import type { OpenSocket } from './socket';
@@ -46,6 +47,7 @@ export interface Platform {
   callAudio: CallAudio;
   files: Files;
   photos: Photos;
+  location: LocationSource;
   notifier: Notifier;
   permissions: RingPermissions;
   push?: PushGateway;

@@ -1,3 +1,4 @@
+import type { Coordinates, Merchant } from '@menkou/contract';
 import type { ComponentType } from 'react';
 import type { VideoSource } from './webRtc';
 
@@ -14,9 +15,16 @@ export interface DateTimeInputProps {
   onChange(value: string): void;
 }
 
+export interface MerchantMapProps {
+  center: Coordinates;
+  merchants: Merchant[];
+  onSelect(merchantId: string): void;
+}
+
 /** Components that differ by platform. An entry point hands them to the root component. */
 export interface PlatformViews {
   /** Fills its parent. */
   VideoView: ComponentType<VideoViewProps>;
   DateTimeInput: ComponentType<DateTimeInputProps>;
+  MerchantMap?: ComponentType<MerchantMapProps>;
 }

@@ -35,4 +35,17 @@ export const account = {
     'This device rings only for the home that is selected.',
     '此裝置只會為目前選擇的戶別響鈴。',
   ],
+  fallback: ['Tell me when the app cannot', 'App 收不到時另行通知'],
+  fallback_email: [
+    'Missed visitors, parcels, bills and reminders come by e-mail when no device of your home can be reached.',
+    '您家的裝置都無法連線時，未接訪客、包裹、帳單與提醒會改以電子郵件通知。',
+  ],
+  fallback_sms: [
+    'Missed visitors, parcels, bills and reminders come by SMS when no device of your home can be reached.',
+    '您家的裝置都無法連線時，未接訪客、包裹、帳單與提醒會改以簡訊通知。',
+  ],
+  fallback_none: [
+    'Give the office your e-mail address to use this.',
+    '請向管理室登記電子郵件，才能使用這項功能。',
+  ],
 } satisfies Texts;

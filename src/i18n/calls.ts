@@ -45,4 +45,5 @@ export const calls = {
   end_busy: ['The line is busy', '對方忙線中'],
   end_lineFailed: ['The outside line is not available right now', '外線目前無法使用'],
   end_balanceExhausted: ['Your balance ran out', '餘額已用完'],
+  requestedHome: ['The visitor rang {{home}}', '訪客要找 {{home}}'],
 } satisfies Texts;

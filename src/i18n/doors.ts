@@ -17,4 +17,5 @@ export const doors = {
   outcome_opened: ['Unlocked by {{name}}', '{{name}} 開門'],
   outcome_failed: ['Unlock by {{name}} failed', '{{name}} 開門失敗'],
   outcome_unconfirmed: ['Unlock by {{name}} not confirmed', '{{name}} 開門（未確認）'],
+  picture: ['Picture of the visitor', '訪客照片'],
 } satisfies Texts;

@@ -82,4 +82,9 @@ export const office = {
   offlineDoors: ['Offline doors', '離線的門口機'],
   firstStep: ['Start with your list of residents.', '請先從住戶名冊開始。'],
   money: ['Money', '財務'],
+  smsFallback: ['SMS to homes that cannot be reached', '以簡訊通知無法連線的住戶'],
+  smsFallbackHint: [
+    'For members with no e-mail address, at most 5 a day each. Your provider charges for them.',
+    '傳給沒有電子郵件的成員，每人每天最多 5 則，簡訊業者會收取費用。',
+  ],
 } satisfies Texts;

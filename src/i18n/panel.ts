@@ -11,4 +11,8 @@ export const panel = {
   outOfService: ['The intercom is not connected', '對講機目前無法連線'],
   phoneOffice: ['Please phone the office: {{phone}}', '請致電管理室：{{phone}}'],
   otherLanguage: ['中文', 'English'],
+  pictureNotice: [
+    'A picture of each visitor is kept for {{days}} days.',
+    '按鈴時會拍攝訪客照片，保存 {{days}} 天。',
+  ],
 } satisfies Texts;

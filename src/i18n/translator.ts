@@ -15,6 +15,7 @@ import { home } from './home';
 import { imports } from './imports';
 import { inbox } from './inbox';
 import { issues } from './issues';
+import { nearby } from './nearby';
 import { notices } from './notices';
 import { office } from './office';
 import { panel } from './panel';
@@ -27,6 +28,7 @@ import { treasury } from './treasury';
 import { votes } from './votes';
 
 const TEXTS_BY_FEATURE = {
+  nearby,
   phone,
   treasury,
   bills,

@@ -66,6 +66,10 @@ export class CallController {
     await this.sendStartCommand(() => this.connection.sendCommand('ringFromDoor', { target }));
   }
 
+  async transferToGuard(): Promise<void> {
+    await this.connection.sendCommand('transferToGuard', {});
+  }
+
   async answerCall(): Promise<void> {
     const { call, isAnswering } = this.store.getState();
     if (!call || !isIncomingRing(call) || isAnswering) {

@@ -122,3 +122,5 @@ export async function restartOffline(page, ...cacheKeyParts) {
   await page.routeWebSocket(/socket\.io/, socket => socket.close());
   await page.reload();
 }
+
+export const ringSampleHome = panel => pressButtons(panel, /^A\b/, '12F', '12F-3');

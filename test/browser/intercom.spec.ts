@@ -6,7 +6,7 @@ import {
   getInput,
   getText,
   openTab,
-  pressButtons,
+  ringSampleHome,
   test,
 } from './fixtures';
 import {
@@ -16,8 +16,6 @@ import {
   expectVideo,
   readInboundStatistic,
 } from './media';
-
-const ringSampleHome = panel => pressButtons(panel, /^A\b/, '12F', '12F-3');
 
 async function startNeighbourCall(openApp) {
   const [caller, callee] = await Promise.all([openApp('neighbour'), openApp('resident')]);

@@ -69,6 +69,8 @@ export function listTourStops(language: Language): TourStop[] {
       Dialer: [t('phone.title'), ...'0912345678'],
       'Dialer-history': [t('phone.title'), selectTab(t('phone.history'))],
       TopUp: [t('phone.title'), t('phone.topUp')],
+      Nearby: [t('nearby.title')],
+      Merchant: [t('nearby.title'), '豆漿'],
       Account: [accountTab],
       Devices: [accountTab, t('account.devices')],
       OwnHousehold: [accountTab, t('office.household')],
@@ -82,6 +84,9 @@ export function listTourStops(language: Language): TourStop[] {
     }),
     ...createStops('admin', [selectTab(t('office.title'))], {
       Office: [],
+      MerchantForm: [t('nearby.title'), t('nearby.addMerchant')],
+      Ads: [t('nearby.ads')],
+      AdForm: [t('nearby.ads'), '豆漿'],
       Treasury: [t('bills.title')],
       'Treasury-owing': [t('bills.title'), selectTab(t('treasury.owing'))],
       BillForm: [t('bills.title'), t('bills.add')],

@@ -1,3 +1,4 @@
+import { POSITION_OPTIONS, type LocationSource } from '../../domain/location';
 import type { RingPermissions } from '../../domain/permissions';
 import { openBrowserCapture } from './browserWebRtc';
 
@@ -15,5 +16,16 @@ export const browserPermissions: RingPermissions = {
   microphone: {
     isGranted: () => isGranted('microphone'),
     request: async () => (await openBrowserCapture({ audio: true })).close(),
+  },
+};
+
+export const browserLocation: LocationSource = {
+  async getPosition(mayPrompt) {
+    if (!mayPrompt && !(await isGranted('geolocation'))) {
+      throw new Error('Location permission is not granted');
+    }
+    return new Promise((resolve, reject) =>
+      navigator.geolocation.getCurrentPosition(resolve, reject, POSITION_OPTIONS),
+    );
   },
 };

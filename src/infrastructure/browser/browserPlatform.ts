@@ -6,7 +6,7 @@ import { createBrowserCallAudio } from './browserCallAudio';
 import { BrowserDateTimeInput } from './BrowserDateTimeInput';
 import { browserFiles, browserPhotos } from './browserFiles';
 import { createBrowserNotifier } from './browserNotifier';
-import { browserPermissions } from './browserPermissions';
+import { browserLocation, browserPermissions } from './browserPermissions';
 import { createBrowserStorage } from './browserStorage';
 import { BrowserVideoView } from './BrowserVideoView';
 import { createBrowserWebRtc } from './browserWebRtc';
@@ -45,6 +45,7 @@ export function createBrowserPlatform(): Platform {
     callAudio: createBrowserCallAudio(),
     files: browserFiles,
     photos: browserPhotos,
+    location: browserLocation,
     notifier: createBrowserNotifier(),
     permissions: browserPermissions,
     keepScreenOn,

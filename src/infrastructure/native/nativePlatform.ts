@@ -8,6 +8,8 @@ import { maximizeBrightness } from './nativeBrightness';
 import { createNativeCallAudio } from './nativeCallAudio';
 import { NativeDateTimeInput } from './NativeDateTimeInput';
 import { nativeFiles } from './nativeFiles';
+import { nativeLocation } from './nativeLocation';
+import { NativeMerchantMap } from './NativeMerchantMap';
 import { createNativeNetwork } from './nativeNetwork';
 import { nativeNotifier } from './nativeNotifier';
 import { nativePermissions } from './nativePermissions';
@@ -38,6 +40,7 @@ export function createNativePlatform(serverUrl: string): Platform {
     callAudio: createNativeCallAudio(),
     files: nativeFiles,
     photos: nativePhotos,
+    location: nativeLocation,
     notifier: nativeNotifier,
     permissions: nativePermissions,
     keepScreenOn() {
@@ -53,4 +56,5 @@ export function createNativePlatform(serverUrl: string): Platform {
 export const nativeViews: PlatformViews = {
   VideoView: NativeVideoView,
   DateTimeInput: NativeDateTimeInput,
+  MerchantMap: NativeMerchantMap,
 };

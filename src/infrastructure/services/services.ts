@@ -26,6 +26,8 @@ export function createServices(client: HttpClient) {
     bills: createService(client, contract.billEndpoints),
     treasury: createService(client, contract.treasuryEndpoints),
     phone: createService(client, contract.phoneEndpoints),
+    nearby: createService(client, contract.nearbyEndpoints),
+    fallback: createService(client, contract.fallbackEndpoints),
   };
 }
 

@@ -1,9 +1,11 @@
 import type {
+  AdSlot,
   Bill,
   Home,
   HomeReading,
   ImportKind,
   Member,
+  Merchant,
   MessageKind,
   Notice,
   NoticeKind,
@@ -75,6 +77,11 @@ export type ScreenParams = {
   PhoneRateForm: { rate?: PhoneRate };
   PhoneBalances: undefined;
   CashTopUp: undefined;
+  Nearby: undefined;
+  Merchant: ById;
+  MerchantForm: { merchant?: Merchant };
+  Ads: undefined;
+  AdForm: { ad?: AdSlot };
 };
 
 export type ScreenName = keyof ScreenParams;

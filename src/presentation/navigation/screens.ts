@@ -28,6 +28,11 @@ import { IntercomScreen } from '../screens/intercom/IntercomScreen';
 import { IssueFormScreen } from '../screens/issues/IssueFormScreen';
 import { IssueScreen } from '../screens/issues/IssueScreen';
 import { IssuesScreen } from '../screens/issues/IssuesScreen';
+import { AdFormScreen } from '../screens/nearby/AdFormScreen';
+import { AdsScreen } from '../screens/nearby/AdsScreen';
+import { MerchantFormScreen } from '../screens/nearby/MerchantFormScreen';
+import { MerchantScreen } from '../screens/nearby/MerchantScreen';
+import { NearbyScreen } from '../screens/nearby/NearbyScreen';
 import { NoticeFormScreen } from '../screens/notices/NoticeFormScreen';
 import { NoticeScreen } from '../screens/notices/NoticeScreen';
 import { NoticesScreen } from '../screens/notices/NoticesScreen';
@@ -112,4 +117,9 @@ export const SCREENS: { [Name in ScreenName]: ComponentType<ScreenProps<Name>> }
   PhoneRateForm: PhoneRateFormScreen,
   PhoneBalances: PhoneBalancesScreen,
   CashTopUp: CashTopUpScreen,
+  Nearby: NearbyScreen,
+  Merchant: MerchantScreen,
+  MerchantForm: MerchantFormScreen,
+  Ads: AdsScreen,
+  AdForm: AdFormScreen,
 };

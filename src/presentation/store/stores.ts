@@ -9,6 +9,7 @@ import { createHouseholdsStore } from './households.store';
 import { createInboxStore } from './inbox.store';
 import { createIntercomStore } from './intercom.store';
 import { createIssuesStore } from './issues.store';
+import { createNearbyStore } from './nearby.store';
 import { createNoticesStore } from './notices.store';
 import { createOfficeStore } from './office.store';
 import { createOverviewStore } from './overview.store';
@@ -37,6 +38,7 @@ export function createStores(session: Session) {
     bills: createBillsStore(session),
     treasury: createTreasuryStore(session),
     phone: createPhoneStore(session),
+    nearby: createNearbyStore(session),
   };
 }
 

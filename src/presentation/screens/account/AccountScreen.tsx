@@ -14,6 +14,7 @@ import { useScreenNavigation } from '../../navigation/navigation';
 import { openPhoneDialler } from '../../navigation/phoneDialler';
 import { useFormatter, useMenkouApp, usePalette } from '../../providers/contexts';
 import { useFeedback } from '../../providers/FeedbackProvider';
+import { FallbackSwitch } from './FallbackSwitch';
 import { OtherHomes } from './OtherHomes';
 import { PreferencesCard } from './PreferencesCard';
 
@@ -98,6 +99,7 @@ export function AccountScreen() {
       </RowGroup>
       <Section title={t('account.settings')}>
         <PreferencesCard />
+        {member?.home && <FallbackSwitch scope="own" />}
       </Section>
       <Button
         variant="tinted"

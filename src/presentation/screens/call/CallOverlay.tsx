@@ -34,7 +34,7 @@ function UnlockButton({ stationId, label }: { stationId: string; label: string }
 }
 
 function CallScreen({ call }: { call: CallSnapshot }) {
-  const { t, formatParty } = useFormatter();
+  const { t, formatParty, formatHome } = useFormatter();
   const { VideoView } = useViews();
   const insets = useSafeAreaInsets();
   const video = useStore(useSession().call.store, state => state.video);
@@ -52,6 +52,11 @@ function CallScreen({ call }: { call: CallSnapshot }) {
         <Text variant="display" role="heading" isCentered>
           {formatParty(peer)}
         </Text>
+        {peer.kind === 'station' && peer.requestedHome && (
+          <Text variant="title" isCentered>
+            {t('calls.requestedHome', { home: formatHome(peer.requestedHome) })}
+          </Text>
+        )}
         <CallStatusText call={call} />
       </Column>
       <View style={styles.middle}>

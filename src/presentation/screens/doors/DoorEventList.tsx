@@ -2,6 +2,7 @@ import type { DoorEvent, LogFilter } from '@menkou/contract';
 import { joinDetails } from '../../../i18n/formatter';
 import { ListRow } from '../../components/ListRow';
 import { Padded } from '../../components/Padded';
+import { PhotoButton } from '../../components/PhotoButton';
 import { ResourceList } from '../../components/ResourceList';
 import { useFormatter, useStores } from '../../providers/contexts';
 import { StationRows } from './StationRows';
@@ -27,6 +28,11 @@ function DoorEventRow({ event }: DoorEventRowProps) {
   return (
     <ListRow
       {...EVENT_STYLES[variant]}
+      accessory={
+        event.pictureId && (
+          <PhotoButton id={event.pictureId} size="small" label={t('doors.picture')} />
+        )
+      }
       title={t(`doors.${variant}`, { name: event.actorName })}
       subtitle={joinDetails(
         formatInstant(event.at),

@@ -1,5 +1,5 @@
 import type { GasStatus } from '@menkou/contract';
-import { useEffect, useState } from 'react';
+import { useState } from 'react';
 import { Button } from '../../components/Button';
 import { DetailHeader } from '../../components/DetailHeader';
 import { Figure } from '../../components/Figure';
@@ -54,14 +54,10 @@ export function GasScreen() {
   const formatter = useFormatter();
   const { t, formatMonth } = formatter;
   const { gas } = useStores();
-  const statusResource = gas.status({});
-
-  // No event announces that the month has changed.
-  useEffect(() => statusResource.invalidate(), [statusResource]);
 
   const header = (
     <Padded>
-      <ResourceView resource={statusResource}>
+      <ResourceView resource={gas.status({})}>
         {status => <CurrentPeriod key={status.period} status={status} />}
       </ResourceView>
       <Text variant="heading" role="heading" aria-level={2}>

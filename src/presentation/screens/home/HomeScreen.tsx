@@ -10,6 +10,7 @@ import { useMember } from '../../hooks/useIdentity';
 import { useResource } from '../../hooks/useResource';
 import { useScreenNavigation } from '../../navigation/navigation';
 import { useFormatter, useStores } from '../../providers/contexts';
+import { AdBanner } from '../nearby/AdBanner';
 import { NoticeRow } from '../notices/NoticeRow';
 import { VoteRow } from '../votes/VoteRow';
 import { AmountDueCard } from './AmountDueCard';
@@ -53,6 +54,7 @@ function HomeNews({ overview }: { overview: HomeOverview }) {
           )}
         </RowGroup>
       </Section>
+      <AdBanner ad={overview.ad} />
     </>
   );
 }

@@ -76,6 +76,12 @@ export function HomeTiles() {
         />
       )}
       <Tile
+        icon="storefront"
+        tone="warning"
+        label={t('nearby.title')}
+        onPress={() => navigate('Nearby')}
+      />
+      <Tile
         icon="event-repeat"
         tone="info"
         label={t('inbox.kind_scheduled')}

@@ -1,9 +1,16 @@
-import { getCallBackTarget, type Message, type Party } from '@menkou/contract';
+import {
+  DAY_MS,
+  getCallBackTarget,
+  VISITOR_PICTURE_DAYS,
+  type Message,
+  type Party,
+} from '@menkou/contract';
 import { joinDetails } from '../../../i18n/formatter';
 import { getMessageText } from '../../../i18n/messageText';
 import { Button } from '../../components/Button';
 import { DetailHeader } from '../../components/DetailHeader';
 import { DetailScreen } from '../../components/DetailScreen';
+import { PhotoButton } from '../../components/PhotoButton';
 import { useMarkRead } from '../../hooks/useMarkRead';
 import { useOfflineReason } from '../../hooks/useOfflineReason';
 import { usePlaceCall } from '../../hooks/usePlaceCall';
@@ -41,6 +48,7 @@ function MessageDetail({ message }: { message: Message }) {
   if (content.type === 'parcel') {
     return <ParcelDetails parcel={content.parcel} />;
   }
+  const isPictureKept = Date.now() - Date.parse(createdAt) < VISITOR_PICTURE_DAYS * DAY_MS;
   const { title, body } = getMessageText(formatter, content);
   return (
     <>
@@ -53,6 +61,9 @@ function MessageDetail({ message }: { message: Message }) {
         )}
         body={body}
       />
+      {content.type === 'missedCall' && content.pictureId && isPictureKept && (
+        <PhotoButton id={content.pictureId} size="large" label={formatter.t('doors.picture')} />
+      )}
       {'peer' in content && <CallBackButton peer={content.peer} />}
     </>
   );

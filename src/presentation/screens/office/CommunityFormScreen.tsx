@@ -6,6 +6,7 @@ import { ResourceScreen } from '../../components/ResourceScreen';
 import { useIdentity } from '../../hooks/useIdentity';
 import { useServerForm } from '../../hooks/useServerForm';
 import { useFormatter, useStores } from '../../providers/contexts';
+import { FallbackSwitch } from '../account/FallbackSwitch';
 
 const TIME_ZONES = [
   'Asia/Taipei',
@@ -40,7 +41,7 @@ function CommunityForm({ buildings }: Pick<Directory, 'buildings'>) {
     label: getCityName(value),
   }));
   return (
-    <FormScreen title={t('office.community')} form={form}>
+    <FormScreen title={t('office.community')} form={form} footer={<FallbackSwitch scope="sms" />}>
       <TextField control={control} name="name" label={t('office.communityName')} />
       <TextField
         control={control}

@@ -118,6 +118,13 @@ export function OfficeTiles() {
           onPress={() => navigate('Stations')}
         />
         <Tile
+          icon="place"
+          tone="warning"
+          label={t('nearby.title')}
+          onPress={() => navigate('Nearby')}
+        />
+        <Tile icon="ad-units" tone="info" label={t('nearby.ads')} onPress={() => navigate('Ads')} />
+        <Tile
           icon="settings"
           tone="neutral"
           label={t('office.community')}

@@ -1,5 +1,6 @@
 import { SECOND_MS, type CallSnapshot } from '@menkou/contract';
 import { useEffect } from 'react';
+import { useAction } from '../../hooks/useAction';
 import { useFormatter, useSession } from '../../providers/contexts';
 import { PanelKey } from './PanelKey';
 import { PanelMessage } from './PanelMessage';
@@ -15,6 +16,19 @@ export function PanelCall({ call: { peer, state, endReason, reachability } }: Pa
   const controller = useSession().call;
   const subtitle = formatParty(peer);
   const endCall = () => controller.endCall();
+  const { runAction } = useAction();
+  const isUnanswered =
+    state === 'missed' ||
+    state === 'declined' ||
+    (state === 'ringing' && reachability !== 'ringing');
+  const guardKey = peer.kind === 'home' && isUnanswered && (
+    <PanelKey
+      tone="brand"
+      icon="support-agent"
+      label={t('panel.callGuard')}
+      onPress={() => runAction(() => controller.transferToGuard())}
+    />
+  );
 
   useEffect(() => {
     const displayMs = endReason === 'doorOpened' ? 0 : RESULT_DISPLAY_MS;
@@ -30,6 +44,7 @@ export function PanelCall({ call: { peer, state, endReason, reachability } }: Pa
         title={t(`calls.end_${endReason === 'declined' ? 'noAnswer' : endReason}`)}
         subtitle={subtitle}
       >
+        {guardKey}
         <PanelKey label={t('common.back')} onPress={endCall} />
       </PanelMessage>
     );
@@ -45,6 +60,7 @@ export function PanelCall({ call: { peer, state, endReason, reachability } }: Pa
       title={isActive ? t('panel.talking') : ringingText}
       subtitle={subtitle}
     >
+      {guardKey}
       <PanelKey
         tone="danger"
         icon="call-end"

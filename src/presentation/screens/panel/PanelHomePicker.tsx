@@ -1,4 +1,4 @@
-import { SECOND_MS, type CallTarget, type Directory } from '@menkou/contract';
+import { SECOND_MS, VISITOR_PICTURE_DAYS, type CallTarget, type Directory } from '@menkou/contract';
 import { ScrollView } from 'react-native';
 import { joinDetails } from '../../../i18n/formatter';
 import { Button } from '../../components/Button';
@@ -8,6 +8,7 @@ import { ResourceView } from '../../components/ResourceView';
 import { Column, Row } from '../../components/Stack';
 import { Text } from '../../components/Text';
 import { useAction } from '../../hooks/useAction';
+import { useIdentity } from '../../hooks/useIdentity';
 import { useIsWide } from '../../hooks/useIsWide';
 import { useFormatter, useSession, useStores } from '../../providers/contexts';
 import { PanelKey, type PanelKeyProps } from './PanelKey';
@@ -113,6 +114,11 @@ export function PanelHomePicker() {
           label={t('panel.callGuard')}
           onPress={() => ringTarget({ kind: 'guard' })}
         />
+        {useIdentity().station?.hasVideo && (
+          <Text tone="quiet" isCentered>
+            {t('panel.pictureNotice', { days: VISITOR_PICTURE_DAYS })}
+          </Text>
+        )}
       </Padded>
     </>
   );

@@ -4,6 +4,7 @@ import type { LocationSource } from './location';
 import type { Notifier, PushGateway } from './notifications';
 import type { RingPermissions } from './permissions';
 import type { OpenSocket } from './socket';
+import type { SystemCalls } from './systemCalls';
 import type { CallAudio, WebRtc } from './webRtc';
 
 export type Unsubscribe = () => void;
@@ -57,5 +58,9 @@ export interface Platform {
   openSystemSettings?(): void;
   /** Raises the brightness until the returned function is called. */
   maximizeBrightness?(): Unsubscribe;
+  /** Absent where the app rings only while it is open: iOS and browsers. */
+  systemCalls?: SystemCalls;
+  /** Receives an error that the crash screen caught. */
+  reportCrash?(error: unknown): void;
   biometrics?: Biometrics;
 }

@@ -46,4 +46,6 @@ export const calls = {
   end_lineFailed: ['The outside line is not available right now', '外線目前無法使用'],
   end_balanceExhausted: ['Your balance ran out', '餘額已用完'],
   requestedHome: ['The visitor rang {{home}}', '訪客要找 {{home}}'],
+  inProgress: ['Call in progress', '通話中'],
+  standby: ['Ready to ring', '對講機待機中'],
 } satisfies Texts;

@@ -15,6 +15,7 @@ import { createFormatter } from '../i18n/formatter';
 import { createService } from '../infrastructure/services/service';
 import { createPreferences } from './preferences';
 import { openSession, type Session } from './session';
+import { applyCallAction } from './systemCallSync';
 
 type AppStatus =
   | { status: 'starting' | 'signedOut' }
@@ -41,6 +42,12 @@ export class MenkouApp {
     this.auth = createService(this.client, { ...authEndpoints, ...pairingEndpoints });
     this.preferences = createPreferences(platform);
     platform.notifier.subscribeToOpen(link => this.openedNotification.setState({ link }));
+    platform.systemCalls?.subscribeToActions((action, callId) => {
+      const state = this.store.getState();
+      if (state.status === 'signedIn') {
+        applyCallAction(state.session.call, action, callId);
+      }
+    });
   }
 
   /** Opens the stored session, if there is one. Also retries a start that failed. */
@@ -101,6 +108,9 @@ export class MenkouApp {
       .catch((error): AppStatus => ({ status: 'failed', error: toApiError(error) }));
     if (generation === this.sessionGeneration) {
       this.store.setState(next, true);
+      this.platform.systemCalls?.setStandby(
+        next.status === 'signedIn' ? next.session.getFormatter().t('calls.standby') : null,
+      );
     } else if (next.status === 'signedIn') {
       next.session.dispose();
     }

@@ -11,6 +11,7 @@ import { createServices } from '../infrastructure/services/services';
 import { CallController } from './callController';
 import { Connection } from './connection';
 import { startNotifications } from './notifications';
+import { syncSystemCalls } from './systemCallSync';
 
 interface SessionParts {
   platform: Platform;
@@ -71,6 +72,9 @@ export async function openSession(parts: SessionParts) {
       identity.setState(data);
     }
   });
+  if (platform.systemCalls) {
+    syncSystemCalls(platform.systemCalls, call, getFormatter);
+  }
   identityResource.retain();
   connection.subscribe('topicChanged', ({ topic }) => resources.invalidateTopic(topic));
   connection.subscribeToOpen(resources.refreshAll);

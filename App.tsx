@@ -3,6 +3,7 @@ import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { SafeAreaProvider, SafeAreaView } from 'react-native-safe-area-context';
 import { useStore } from 'zustand';
 import type { PlatformViews } from './src/domain/views';
+import { CrashBoundary } from './src/presentation/components/CrashBoundary';
 import { LoadingState } from './src/presentation/components/LoadingState';
 import { darkPalette, lightPalette } from './src/presentation/constants/theme';
 import { SignedInRoot } from './src/presentation/navigation/SignedInRoot';
@@ -55,7 +56,9 @@ export function App({ app, views }: AppProps) {
                   edges={['left', 'right']}
                   style={[styles.root, { backgroundColor: palette.page }]}
                 >
-                  <AppContent app={app} />
+                  <CrashBoundary onCrash={app.platform.reportCrash}>
+                    <AppContent app={app} />
+                  </CrashBoundary>
                 </SafeAreaView>
               </SafeAreaProvider>
             </GestureHandlerRootView>

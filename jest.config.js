@@ -14,6 +14,17 @@ const nodeTransform = {
   ],
 };
 
+const createPhoneProject = platform => ({
+  displayName: platform,
+  preset: '@react-native/jest-preset',
+  haste: { defaultPlatform: platform, platforms: [platform, 'native'] },
+  testMatch: ['<rootDir>/test/phone/*.test.tsx'],
+  setupFiles: ['react-native-gesture-handler/jestSetup', '<rootDir>/test/phone/setUpLibraries.js'],
+  transformIgnorePatterns: [
+    'node_modules/(?!(@?react-native[^/]*|@react-navigation|@shopify/flash-list|standard-navigation)/)',
+  ],
+});
+
 module.exports = {
   testTimeout: 60_000,
   projects: [
@@ -24,5 +35,7 @@ module.exports = {
       // These packages ship only ES modules.
       transformIgnorePatterns: ['node_modules/(?!(jose|digest-fetch|iconv-lite)/)'],
     },
+    createPhoneProject('android'),
+    createPhoneProject('ios'),
   ],
 };

@@ -5,6 +5,7 @@ import { homeSchema } from './homes';
 import { SECOND_MS } from './time';
 
 export const RING_TIMEOUT_MS = 45 * SECOND_MS;
+export const TEST_RING_DELAY_MS = 5 * SECOND_MS;
 /** How long a call waits for a device whose socket has dropped. */
 export const RECONNECT_TIMEOUT_MS = 15 * SECOND_MS;
 
@@ -13,6 +14,7 @@ export const partySchema = z.discriminatedUnion('kind', [
   z.object({ kind: z.literal('home'), home: homeSchema }),
   z.object({ kind: z.literal('guard') }),
   z.object({ kind: z.literal('committee') }),
+  z.object({ kind: z.literal('test') }),
   z.object({ kind: z.literal('outside'), number: z.string() }),
   z.object({
     kind: z.literal('station'),

@@ -25,6 +25,7 @@ export const callCommands = {
   answerCall: { access: MEMBERS, input: callIdSchema, output: noOutputSchema },
   declineCall: { access: MEMBERS, input: callIdSchema, output: noOutputSchema },
   endCall: { access: MEMBERS_AND_PANELS, input: callIdSchema, output: noOutputSchema },
+  testRing: { access: MEMBERS, input: emptySchema, output: noOutputSchema },
   answerOffer: {
     access: MEMBERS_AND_PANELS,
     input: z.object({ legId: idSchema, sdp: z.string().max(MAX_SDP_LENGTH) }),

@@ -48,4 +48,5 @@ export const calls = {
   requestedHome: ['The visitor rang {{home}}', '訪客要找 {{home}}'],
   inProgress: ['Call in progress', '通話中'],
   standby: ['Ready to ring', '對講機待機中'],
+  party_test: ['Test ring', '測試響鈴'],
 } satisfies Texts;

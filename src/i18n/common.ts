@@ -55,4 +55,6 @@ export const common = {
   nextMonth: ['Next month', '下個月'],
   reminded_one: ['Reminded 1 home', '已提醒 1 戶'],
   reminded_other: ['Reminded {{count}} homes', '已提醒 {{count}} 戶'],
+  crashed: ['Something went wrong', '畫面發生問題'],
+  crashedHint: ['What you had saved is safe.', '已儲存的資料不受影響。'],
 } satisfies Texts;

@@ -20,6 +20,7 @@ import { notices } from './notices';
 import { office } from './office';
 import { panel } from './panel';
 import { phone } from './phone';
+import { ringCheck } from './ringCheck';
 import { schedules } from './schedules';
 import { signIn } from './signIn';
 import { stations } from './stations';
@@ -28,6 +29,7 @@ import { treasury } from './treasury';
 import { votes } from './votes';
 
 const TEXTS_BY_FEATURE = {
+  ringCheck,
   nearby,
   phone,
   treasury,

@@ -1,5 +1,6 @@
 import {
   ApiError,
+  RECONNECT_TIMEOUT_MS,
   type CallSnapshot,
   type CallTarget,
   type DeviceCallState,
@@ -41,6 +42,7 @@ export class CallController {
   private readonly sendsVideo: () => boolean;
   private media: CallMedia | null = null;
   private dismissTimer: ReturnType<typeof setTimeout> | undefined;
+  private reconnectTimer: ReturnType<typeof setTimeout> | undefined;
   /** A call that was ended here. If the server has not heard, it is told again on reconnect. */
   private leftCallId: string | null = null;
 
@@ -49,6 +51,10 @@ export class CallController {
     this.connection = connection;
     this.sendsVideo = sendsVideo;
     connection.subscribe('callState', state => this.applyServerState(state));
+    connection.store.subscribe(
+      ({ status }, previous) =>
+        status !== previous.status && this.handleConnectionChange(status === 'online'),
+    );
     this.store.subscribe((state, previous) => this.updateAudio(state, previous));
   }
 
@@ -160,9 +166,22 @@ export class CallController {
 
   private clearCall(endedCall: CallSnapshot | null = null): void {
     clearTimeout(this.dismissTimer);
+    clearTimeout(this.reconnectTimer);
     this.media?.close();
     this.media = null;
     this.store.setState({ ...NO_CALL, call: endedCall });
+  }
+
+  /** Without a socket the server cannot end the call here, so the device applies the server's rules. */
+  private handleConnectionChange(isOnline: boolean): void {
+    const { call } = this.store.getState();
+    const dropCall = () => this.applyServerState({ call: null, waitingCalls: [] });
+    clearTimeout(this.reconnectTimer);
+    if (!isOnline && isIncomingRing(call)) {
+      dropCall();
+    } else if (!isOnline && isCallLive(call)) {
+      this.reconnectTimer = setTimeout(dropCall, RECONNECT_TIMEOUT_MS);
+    }
   }
 
   private applyServerState({ call, waitingCalls }: DeviceCallState): void {

@@ -1,4 +1,4 @@
-import { RING_TIMEOUT_MS } from '@menkou/contract';
+import { RING_TIMEOUT_MS, TEST_RING_DELAY_MS } from '@menkou/contract';
 import {
   confirmDialog,
   expect,
@@ -6,6 +6,7 @@ import {
   getInput,
   getText,
   openTab,
+  pressButtons,
   ringSampleHome,
   test,
 } from './fixtures';
@@ -145,4 +146,14 @@ test('Unlock is disabled when the station goes offline', async ({ openApp }) => 
   await panel.close();
   await expect(getText(resident, 'Door station offline')).toBeVisible();
   await expect(getButton(resident, 'Unlock')).toBeDisabled();
+});
+
+test('a test ring rings this device and echoes its microphone', async ({ openApp, server }) => {
+  const page = await openApp('resident');
+  await openTab(page, 'Account');
+  await pressButtons(page, 'Will my phone ring?', 'Test ring');
+  await expect(getText(page, 'This device rings in 5 seconds')).toBeVisible();
+  server.clock.advanceBy(TEST_RING_DELAY_MS);
+  await getButton(page, 'Answer').click();
+  await expectSound(page);
 });

@@ -72,6 +72,7 @@ export function listTourStops(language: Language): TourStop[] {
       Nearby: [t('nearby.title')],
       Merchant: [t('nearby.title'), '豆漿'],
       Account: [accountTab],
+      RingCheck: [accountTab, t('ringCheck.title')],
       Devices: [accountTab, t('account.devices')],
       OwnHousehold: [accountTab, t('office.household')],
     }),

@@ -82,6 +82,7 @@ export type ScreenParams = {
   MerchantForm: { merchant?: Merchant };
   Ads: undefined;
   AdForm: { ad?: AdSlot };
+  RingCheck: undefined;
 };
 
 export type ScreenName = keyof ScreenParams;

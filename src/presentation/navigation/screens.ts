@@ -1,6 +1,7 @@
 import type { ComponentType } from 'react';
 import { AccountScreen } from '../screens/account/AccountScreen';
 import { DevicesScreen } from '../screens/account/DevicesScreen';
+import { RingCheckScreen } from '../screens/account/RingCheckScreen';
 import { BillFormScreen } from '../screens/bills/BillFormScreen';
 import { BillReasonScreen } from '../screens/bills/BillReasonScreen';
 import { BillScreen } from '../screens/bills/BillScreen';
@@ -122,4 +123,5 @@ export const SCREENS: { [Name in ScreenName]: ComponentType<ScreenProps<Name>> }
   MerchantForm: MerchantFormScreen,
   Ads: AdsScreen,
   AdForm: AdFormScreen,
+  RingCheck: RingCheckScreen,
 };

@@ -52,6 +52,12 @@ export class CallManager implements PresenceListener {
     return call;
   }
 
+  startCallFromServer(communityId: string, request: CallRequest): Call {
+    const call = this.createCall(communityId, null, request);
+    this.ringIdleDevices(call);
+    return call;
+  }
+
   answerCall(actor: MemberActor, callId: string): void {
     const answerer = this.getRingingCallee(actor, callId);
     const { call } = answerer;

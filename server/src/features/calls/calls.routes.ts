@@ -5,6 +5,7 @@ import type { CommandHandlers } from '../../realtime/commands';
 import type { CallManager } from './callManager';
 import { listCalls } from './calls.repository';
 import { createTargetResolver, getMemberSide } from './callSides';
+import { createTestRinger } from './testRing';
 
 export function createCallRoutes({ db }: Context): Routes<typeof callEndpoints> {
   return {
@@ -16,6 +17,7 @@ export function createCallCommands(
   context: Context,
   calls: CallManager,
 ): CommandHandlers<typeof callCommands> {
+  const scheduleTestRing = createTestRinger(context, calls);
   const resolveTarget = createTargetResolver(context);
   return {
     startCall({ target }, actor) {
@@ -25,6 +27,7 @@ export function createCallCommands(
     answerCall: ({ callId }, actor) => calls.answerCall(actor, callId),
     declineCall: ({ callId }, actor) => calls.declineCall(actor, callId),
     endCall: ({ callId }, actor) => calls.hangUp(actor, callId),
+    testRing: (_input, actor) => scheduleTestRing(actor),
     answerOffer: ({ legId, sdp }, actor) => calls.applyAnswer(actor, legId, sdp),
   };
 }

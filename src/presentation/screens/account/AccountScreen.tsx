@@ -84,6 +84,11 @@ export function AccountScreen() {
           />
         )}
         <ListRow
+          icon="ring-volume"
+          title={t('ringCheck.title')}
+          onPress={() => navigation.navigate('RingCheck')}
+        />
+        <ListRow
           icon="devices"
           title={t('account.devices')}
           onPress={() => navigation.navigate('Devices')}

@@ -19,6 +19,7 @@ import { useUnreadTotal } from '../../hooks/useUnreadTotal';
 import { useScreenNavigation } from '../../navigation/navigation';
 import { useFormatter } from '../../providers/contexts';
 import { StationRows } from '../doors/StationRows';
+import { RingWarning } from '../home/RingWarning';
 import { CallDirectory } from '../intercom/CallDirectory';
 import { RecentCalls } from '../intercom/RecentCalls';
 import { ParcelForm } from './ParcelForm';
@@ -37,7 +38,12 @@ function EntryPane() {
   return (
     <ScrollView keyboardShouldPersistTaps="handled">
       <Padded>
-        {!useIsAdmin() && <StationRows />}
+        {!useIsAdmin() && (
+          <>
+            <RingWarning />
+            <StationRows />
+          </>
+        )}
         <Card>
           <ChoicePills
             role="tab"

@@ -6,5 +6,6 @@ export const PARTY_ICONS: Record<Party['kind'], IconName> = {
   guard: 'support-agent',
   committee: 'groups',
   outside: 'public',
+  test: 'notifications-active',
   station: 'doorbell',
 };

@@ -11,9 +11,18 @@ declare module 'react-native-vector-icons/dist/MaterialIcons' {
 declare module 'react-native-screen-brightness' {
   const ScreenBrightness: {
     getBrightness(): Promise<number>;
-    setBrightness(level: number): void;
+    setBrightness(level: number): Promise<void>;
     /** Android only. */
-    setAppBrightness(level: number): void;
+    setAppBrightness(level: number): Promise<void>;
   };
   export default ScreenBrightness;
+}
+
+declare module 'xcode' {
+  /** Objects by type, then by ID. */
+  type Sections = Record<string, Record<string, { path?: string }>>;
+
+  export function project(path: string): {
+    parseSync(): { hash: { project: { objects: Sections } } };
+  };
 }

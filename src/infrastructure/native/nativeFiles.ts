@@ -1,4 +1,5 @@
 import { errorCodes, isErrorWithCode, pick, types } from '@react-native-documents/picker';
+import { Platform as OperatingSystem } from 'react-native';
 import Share from 'react-native-share';
 import { toDataUrl } from '../../data/dataUrl';
 import type { Files } from '../../domain/files';
@@ -26,7 +27,8 @@ export const nativeFiles: Files = {
     await Share.open({
       url: toDataUrl(file),
       type: file.mediaType,
-      filename: file.name,
+      // On Android the library appends the media type's extension.
+      filename: OperatingSystem.OS === 'android' ? file.name.replace(/\.\w+$/, '') : file.name,
       useInternalStorage: true,
       failOnCancel: false,
     });

@@ -14,7 +14,10 @@ export const nativeLocation: LocationSource = {
     if (status !== 'granted') {
       throw new Error(`Location permission is ${status}`);
     }
-    Geolocation.setRNConfiguration({ skipPermissionRequests: true });
+    Geolocation.setRNConfiguration({
+      skipPermissionRequests: true,
+      enableBackgroundLocationUpdates: false,
+    });
     return new Promise((resolve, reject) =>
       Geolocation.getCurrentPosition(resolve, reject, POSITION_OPTIONS),
     );

@@ -7,9 +7,10 @@ import {
 import type { Photos, PickedFile } from '../../domain/files';
 import { requestCameraAccess } from './nativePermissions';
 
-// With these set the picker re-encodes, which also turns HEIC into JPEG.
+// The server refuses HEIC. The picker converts it to JPEG given this mode and a quality below 1.
 const PICKER_OPTIONS = {
   mediaType: 'photo',
+  assetRepresentationMode: 'compatible',
   quality: 0.8,
   maxWidth: 2048,
   maxHeight: 2048,

@@ -1,5 +1,10 @@
 import { mediaDevices, MediaStream, RTCPeerConnection } from 'react-native-webrtc';
-import { CAMERA_CONSTRAINTS, type Capture, type WebRtc } from '../../domain/webRtc';
+import {
+  CAMERA_CONSTRAINTS,
+  type Capture,
+  type PeerListener,
+  type WebRtc,
+} from '../../domain/webRtc';
 
 async function openCapture(
   constraints: Parameters<typeof mediaDevices.getUserMedia>[0],
@@ -15,17 +20,29 @@ async function openCapture(
   };
 }
 
+class CallPeerConnection extends RTCPeerConnection {
+  private videoStream: MediaStream | null = null;
+
+  constructor({ onStateChange, onVideo }: PeerListener) {
+    super({ bundlePolicy: 'max-bundle' });
+    this.addEventListener('connectionstatechange', () => onStateChange(this.connectionState));
+    this.addEventListener('track', ({ track }) => {
+      if (track?.kind === 'video' && !this.videoStream) {
+        this.videoStream = new MediaStream([track]);
+        onVideo(this.videoStream);
+      }
+    });
+  }
+
+  /** A MediaStream is never garbage-collected, and must be released before its track is disposed. */
+  override close(): void {
+    this.videoStream?.release();
+    super.close();
+  }
+}
+
 export const nativeWebRtc: WebRtc = {
   openMicrophone: () => openCapture({ audio: true }),
   openCamera: () => openCapture({ video: CAMERA_CONSTRAINTS }),
-  createPeerConnection({ onStateChange, onVideo }) {
-    const peer = new RTCPeerConnection({ bundlePolicy: 'max-bundle' });
-    peer.addEventListener('connectionstatechange', () => onStateChange(peer.connectionState));
-    peer.addEventListener('track', ({ track }) => {
-      if (track?.kind === 'video') {
-        onVideo(new MediaStream([track]));
-      }
-    });
-    return peer;
-  },
+  createPeerConnection: listener => new CallPeerConnection(listener),
 };

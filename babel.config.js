@@ -1,3 +1,7 @@
+const path = require('node:path');
+
+const PHONE_ENTRIES = ['index.js', 'dev/phone/index.js'].map(entry => path.join(__dirname, entry));
+
 module.exports = {
   presets: ['module:@react-native/babel-preset'],
   plugins: [
@@ -5,9 +9,9 @@ module.exports = {
     '@babel/plugin-transform-export-namespace-from',
   ],
   overrides: [
-    // Only the phone entry reads build settings.
+    // Only the phone entries read build settings.
     {
-      test: filename => filename === require.resolve('./index.js'),
+      test: filename => PHONE_ENTRIES.includes(filename),
       plugins: [['module:react-native-dotenv', { quiet: true }]],
     },
   ],

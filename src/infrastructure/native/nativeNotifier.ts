@@ -1,5 +1,8 @@
-import notifee, { AndroidImportance, EventType, type Event } from '@notifee/react-native';
+import notifee, { AndroidImportance, EventType, type Notification } from '@notifee/react-native';
+import { ignoreError } from '../../domain/errors';
 import type { Notifier } from '../../domain/notifications';
+import { subscribeToNotifeeEvents } from './notifeeEvents';
+import { ANDROID_NOTIFICATION_DEFAULTS, escapeNotificationText } from './notificationStyle';
 
 export const nativeNotifier: Notifier = {
   async showNotification({ id, target }, { title, body }) {
@@ -7,29 +10,38 @@ export const nativeNotifier: Notifier = {
       id: 'inbox',
       name: '訊息 Messages',
       importance: AndroidImportance.HIGH,
+      sound: 'default',
     });
     await notifee.displayNotification({
       id,
-      title,
-      body,
+      title: escapeNotificationText(title),
+      body: escapeNotificationText(body),
       data: { target },
-      android: { channelId, pressAction: { id: 'default' } },
+      android: { ...ANDROID_NOTIFICATION_DEFAULTS, channelId },
+      ios: { sound: 'default' },
     });
   },
   cancelNotification: id => notifee.cancelNotification(id),
   cancelAllNotifications: () => notifee.cancelAllNotifications(),
   subscribeToOpen(listener) {
-    async function handleEvent({ type, detail: { notification } }: Event): Promise<void> {
-      const target = notification?.data?.target;
-      if (
-        type === EventType.PRESS &&
-        notification?.id &&
-        (target === 'message' || target === 'notice')
-      ) {
-        listener({ id: notification.id, target });
+    let lastOpenedId: string | undefined;
+
+    // A tap that starts the app may arrive as an event, as the initial notification, or as both.
+    function openNotification({ id, data }: Notification = {}): void {
+      const target = data?.target;
+      if (id && id !== lastOpenedId && (target === 'message' || target === 'notice')) {
+        lastOpenedId = id;
+        listener({ id, target });
       }
     }
-    notifee.onForegroundEvent(handleEvent);
-    notifee.onBackgroundEvent(handleEvent);
+
+    subscribeToNotifeeEvents(({ type, detail }) => {
+      if (type === EventType.PRESS) {
+        openNotification(detail.notification);
+      }
+    });
+    notifee
+      .getInitialNotification()
+      .then(initial => openNotification(initial?.notification), ignoreError);
   },
 };

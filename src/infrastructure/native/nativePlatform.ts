@@ -1,13 +1,15 @@
 import { Linking, Platform as OperatingSystem } from 'react-native';
-import InCallManager from 'react-native-incall-manager';
 import { createSocketIoOpener } from '../../data/socketIo';
 import type { Platform } from '../../domain/platform';
 import type { PlatformViews } from '../../domain/views';
+import { createAndroidSystemCalls } from './androidSystemCalls';
 import { nativeBiometrics } from './nativeBiometrics';
 import { maximizeBrightness } from './nativeBrightness';
 import { createNativeCallAudio } from './nativeCallAudio';
+import { createCrashReporter } from './nativeCrashReporter';
 import { NativeDateTimeInput } from './NativeDateTimeInput';
 import { nativeFiles } from './nativeFiles';
+import { keepScreenOn } from './nativeKeepScreenOn';
 import { nativeLocation } from './nativeLocation';
 import { NativeMerchantMap } from './NativeMerchantMap';
 import { createNativeNetwork } from './nativeNetwork';
@@ -17,6 +19,12 @@ import { nativePhotos } from './nativePhotos';
 import { secretStorage, storage } from './nativeStorage';
 import { NativeVideoView } from './NativeVideoView';
 import { nativeWebRtc } from './nativeWebRtc';
+import NativeStandby from './specs/NativeStandby';
+
+interface BuildSettings {
+  serverUrl: string;
+  sentryDsn?: string;
+}
 
 function describeDevice(): Platform['device'] {
   if (OperatingSystem.OS === 'android') {
@@ -27,8 +35,9 @@ function describeDevice(): Platform['device'] {
   return { platform: 'ios', deviceName: isPad ? 'iPad' : 'iPhone' };
 }
 
-export function createNativePlatform(serverUrl: string): Platform {
+export function createNativePlatform({ serverUrl, sentryDsn }: BuildSettings): Platform {
   return {
+    reportCrash: sentryDsn ? createCrashReporter(sentryDsn) : undefined,
     serverUrl,
     device: describeDevice(),
     locale: Intl.DateTimeFormat().resolvedOptions().locale,
@@ -43,18 +52,20 @@ export function createNativePlatform(serverUrl: string): Platform {
     location: nativeLocation,
     notifier: nativeNotifier,
     permissions: nativePermissions,
-    keepScreenOn() {
-      InCallManager.setKeepScreenOn(true);
-      return () => InCallManager.setKeepScreenOn(false);
-    },
+    systemCalls: NativeStandby ? createAndroidSystemCalls(NativeStandby) : undefined,
+    keepScreenOn,
     openSystemSettings: () => Linking.openSettings(),
     maximizeBrightness,
     biometrics: nativeBiometrics,
   };
 }
 
-export const nativeViews: PlatformViews = {
-  VideoView: NativeVideoView,
-  DateTimeInput: NativeDateTimeInput,
-  MerchantMap: NativeMerchantMap,
-};
+export function createNativeViews(androidMapsKey?: string): PlatformViews {
+  // Google's map needs a key. iOS uses Apple's, which does not.
+  const hasMap = OperatingSystem.OS === 'ios' || Boolean(androidMapsKey);
+  return {
+    VideoView: NativeVideoView,
+    DateTimeInput: NativeDateTimeInput,
+    MerchantMap: hasMap ? NativeMerchantMap : undefined,
+  };
+}

@@ -108,11 +108,19 @@ export class MenkouApp {
       .catch((error): AppStatus => ({ status: 'failed', error: toApiError(error) }));
     if (generation === this.sessionGeneration) {
       this.store.setState(next, true);
-      this.platform.systemCalls?.setStandby(
-        next.status === 'signedIn' ? next.session.getFormatter().t('calls.standby') : null,
-      );
+      this.updateStandby(next);
     } else if (next.status === 'signedIn') {
       next.session.dispose();
+    }
+  }
+
+  /** A failed start changes nothing, because the person is still signed in. */
+  private updateStandby(state: AppStatus): void {
+    const { systemCalls } = this.platform;
+    if (state.status === 'signedIn') {
+      systemCalls?.setStandby(state.session.getFormatter().t('calls.standby'));
+    } else if (state.status === 'signedOut') {
+      systemCalls?.setStandby(null);
     }
   }
 

@@ -76,7 +76,6 @@ const rowReasonSchema = z.enum([
   'invalidVoter',
   'unitIsDate',
   'ambiguousHome',
-  'buildingMissing',
   'phoneHasOtherName',
   'phoneInOtherCommunity',
   'householdFull',

@@ -22,7 +22,6 @@ export const imports = {
   notInFile: ['Not in the file', '檔案中沒有'],
   unusedColumns: ['Not used: {{headers}}', '未使用的欄位：{{headers}}'],
   row: ['Row {{number}}', '第 {{number}} 列'],
-  approveRow: ['Apply row {{number}}', '套用第 {{number}} 列'],
   commit: ['Import', '確認匯入'],
   fixFaults: [
     'Correct the faulty rows in the file, then choose it again.',
@@ -68,7 +67,6 @@ export const imports = {
     'Cannot tell which home this is; write it like A-12F-3',
     '無法判斷是哪一戶，請寫成 A棟12樓之3',
   ],
-  reason_buildingMissing: ['The building is missing', '缺少棟別'],
   reason_phoneHasOtherName: [
     'An earlier row has this number under another name',
     '前面的資料列已有相同號碼，但姓名不同',

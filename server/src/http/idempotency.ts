@@ -2,6 +2,7 @@ import { createHash } from 'node:crypto';
 import { ApiError } from '@menkou/contract';
 import { getTimestamp } from '../clock';
 import type { Context } from '../context';
+import type { Database } from '../db/database';
 
 interface IdempotentRequest {
   key: string;
@@ -41,4 +42,8 @@ export function runIdempotently(
     { keyHash, inputHash, reply, now: getTimestamp(clock) },
   );
   return reply;
+}
+
+export function deleteRetryKeysBefore(db: Database, cutoff: string): void {
+  db.run('DELETE FROM idempotency_keys WHERE created_at < @cutoff', { cutoff });
 }

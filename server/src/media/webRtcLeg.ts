@@ -34,7 +34,7 @@ const openChannels = new Set<Track | DataChannel>();
  * node-datachannel frees a track's or channel's native state only in its onClosed callback.
  * One that is garbage-collected before then leaks, and crashes the process at shutdown.
  */
-function retainUntilClosed<Channel extends Track | DataChannel>(channel: Channel): Channel {
+export function retainUntilClosed<Channel extends Track | DataChannel>(channel: Channel): Channel {
   openChannels.add(channel);
   channel.onClosed(() => openChannels.delete(channel));
   return channel;

@@ -4,6 +4,7 @@ import Papa from 'papaparse';
 import { HEADER_SEARCH_ROW_COUNT, scoreHeaderRow } from './headers';
 import type { Sheet } from './workbook';
 
+const MAX_LINE_LENGTH = 20_000;
 const DELIMITERS = [',', '\t', ';', '|'];
 
 function parseRows(text: string, delimiter: string, maxRowCount: number) {
@@ -27,6 +28,9 @@ export function readCsv(file: Buffer, maxRowCount: number): Sheet {
     // Some systems write every cell as ="value" to stop Excel from converting it.
     .replace(/(^|[,;\t|]) ?=?"/gm, '$1"')
     .trimEnd();
+  if (text.split('\n', maxRowCount).some(line => line.length > MAX_LINE_LENGTH)) {
+    throw new ApiError('unreadableFile');
+  }
   const {
     data,
     errors: [quoteError],

@@ -71,10 +71,11 @@ function readAddresses(row: TableRow): HomeAddress[] {
 export function createHomeMatcher<Entry extends { home: HomeAddress }>(entries: Entry[]) {
   const entriesByFloorAndUnit = new Map<string, Entry[]>();
   const getKey = ({ floor, unit }: HomeAddress) => `${floor}:${unit}`;
-  const buildings = new Set<string>();
+  const usedValues = { building: new Set<string>(), unit: new Set<string>() };
 
   function addEntry(entry: Entry): void {
-    buildings.add(entry.home.building);
+    usedValues.building.add(entry.home.building);
+    usedValues.unit.add(entry.home.unit);
     entriesByFloorAndUnit.set(getKey(entry.home), [
       ...(entriesByFloorAndUnit.get(getKey(entry.home)) ?? []),
       entry,
@@ -101,8 +102,11 @@ export function createHomeMatcher<Entry extends { home: HomeAddress }>(entries: 
     if (!address || otherReadings.length > 0) {
       throw new RowFault('ambiguousHome', 'unit');
     }
-    if (!address.building && buildings.size > 0 && !buildings.has('')) {
-      throw new RowFault('buildingMissing', 'building');
+    // An empty part is a slip unless the community has homes without it.
+    for (const part of ['building', 'unit'] as const) {
+      if (!address[part] && usedValues[part].size > 0 && !usedValues[part].has('')) {
+        throw new RowFault('required', part);
+      }
     }
     return address;
   }

@@ -47,13 +47,14 @@ async function readSheets(file: Buffer): Promise<Sheet[]> {
   }
 }
 
-/** Removes invisible characters, line breaks, and the apostrophe that marks a cell as text. */
+/** Removes invisible characters, line breaks, Excel's text apostrophe, and the `.0` of a whole number. */
 function cleanCell(cell: string): string {
   return cell
-    .replace(/[\u200B-\u200F\u202A-\u202E\uFEFF]/g, '')
+    .replace(/[\u200B\u200E\u200F\u202A-\u202E\uFEFF]/g, '')
     .replace(/[\r\n\u00A0]+/g, ' ')
     .trim()
-    .replace(/^'/, '');
+    .replace(/^'/, '')
+    .replace(/^(\d+)\.00?$/, '$1');
 }
 
 function mapColumns(headers: string[], { kind, columns: chosenColumns = {} }: TableOptions) {

@@ -4,6 +4,9 @@ import readExcelFile from 'read-excel-file/node';
 
 const MAX_UNPACKED_BYTES = 30_000_000;
 const MAX_ENTRY_COUNT = 1000;
+/** Formatting alone can fill the 65,536 rows of an old worksheet. */
+const MAX_ROW_ELEMENT_COUNT = 70_000;
+const MAX_SHEET_COUNT = 60;
 /** The reader allocates every cell up to a sheet's last row and column, even empty ones. */
 const MAX_ALLOCATED_CELL_COUNT = 6_000_000;
 /** Excel keeps 15 significant digits, so a longer number has already lost its end. */
@@ -35,7 +38,10 @@ function unpackXmlEntries(file: Buffer): Unzipped {
 
 function countAllocatedCells(sheetXml: string): number {
   let lastRow = 0;
-  let lastCellRow = sheetXml.split(/<(?:\w+:)?row\b/).length;
+  let lastCellRow = sheetXml.split(/<(?:\w+:)?row\b/, MAX_ROW_ELEMENT_COUNT).length;
+  if (lastCellRow === MAX_ROW_ELEMENT_COUNT) {
+    return Infinity;
+  }
   let lastColumn = 0;
   for (const [, letters = '', digits] of sheetXml.matchAll(ADDRESS_ATTRIBUTE)) {
     lastRow = Math.max(lastRow, Number(digits));
@@ -58,7 +64,10 @@ function assertBoundedSheets(entries: Unzipped): void {
   );
   const cellCounts = documents.filter(xml => xml.includes('sheetData')).map(countAllocatedCells);
   // Negated so that NaN, from a malformed cell address, is refused too.
-  if (!(sheetCount * Math.max(0, ...cellCounts) <= MAX_ALLOCATED_CELL_COUNT)) {
+  if (
+    sheetCount > MAX_SHEET_COUNT ||
+    !(sheetCount * Math.max(0, ...cellCounts) <= MAX_ALLOCATED_CELL_COUNT)
+  ) {
     throw new ApiError('tooManyRows');
   }
 }

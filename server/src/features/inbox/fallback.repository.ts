@@ -97,3 +97,7 @@ export function claimDeliveries({ db, gateways }: Context, maxCount: number): Fa
     { ...describeGateways(gateways), seqs },
   );
 }
+
+export function deleteDeliveriesBefore(db: Database, cutoff: string): void {
+  db.run('DELETE FROM fallback_deliveries WHERE created_at < @cutoff', { cutoff });
+}

@@ -106,3 +106,16 @@ export function ensurePushToken(db: Database, id: string): { pushToken: string }
     { id, newToken: randomUUID() },
   );
 }
+
+export function listDeviceIdsSeenBefore(db: Database, cutoff: string): string[] {
+  return db
+    .selectAll<{ id: string }>('SELECT id FROM devices WHERE last_seen_at < @cutoff', { cutoff })
+    .map(row => row.id);
+}
+
+export function markDevicesSeen(db: Database, ids: string[], now: string): void {
+  db.run('UPDATE devices SET last_seen_at = @now WHERE id IN (SELECT value FROM json_each(@ids))', {
+    ids,
+    now,
+  });
+}

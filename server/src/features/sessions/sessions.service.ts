@@ -66,15 +66,21 @@ export function rotateRefreshToken(context: Context, presentedToken: string): Ne
     throw new ApiError('signInRequired');
   }
   const refreshToken = hashSecret(secretKey, 'next-refresh-token', presentedToken);
-  if (device.isCurrent) {
-    devices.rotateRefreshHash(
-      db,
-      device.id,
-      hashRefreshToken(context, refreshToken),
-      getTimestamp(clock),
-    );
+  try {
+    if (device.isCurrent) {
+      devices.rotateRefreshHash(
+        db,
+        device.id,
+        hashRefreshToken(context, refreshToken),
+        getTimestamp(clock),
+      );
+    }
+    return { deviceId: device.id, refreshToken };
+  } catch (error) {
+    // On a full disk the device keeps its token, so that it can still connect and ring.
+    context.logger.error({ err: error }, 'Rotating a refresh token failed');
+    return { deviceId: device.id, refreshToken: presentedToken };
   }
-  return { deviceId: device.id, refreshToken };
 }
 
 function publishDeviceChange({ db, connections }: Context, deviceId: string): void {

@@ -36,3 +36,7 @@ export function recordAttempt(db: Database, seq: number, isCorrect: boolean): vo
 export function deleteUntriedCode(db: Database, seq: number): void {
   db.run('DELETE FROM sign_in_codes WHERE seq = @seq AND attempt_count = 0', { seq });
 }
+
+export function deleteCodesBefore(db: Database, cutoff: string): void {
+  db.run('DELETE FROM sign_in_codes WHERE sent_at < @cutoff', { cutoff });
+}

@@ -35,6 +35,7 @@ async function listImportedMembers() {
 
 test.each([
   ['clean CSV', CLEAN_ROSTER],
+  ['whole numbers with a decimal point', CLEAN_ROSTER.replace(/,\d(?=,)/g, '$&.0')],
   [
     'Big5 with a title, blank rows and a total',
     iconv.encode(
@@ -85,7 +86,8 @@ test.each([
   ['C,7,2,別人,0911000204,yes', 'secondVoter'],
   [',,H3-6,別人,0911000204,', 'ambiguousHome'],
   ['C,,12月3日,別人,0911000204,', 'unitIsDate'],
-  [',30,1,別人,0911000204,', 'buildingMissing'],
+  [',30,1,別人,0911000204,', 'required'],
+  ['C,30,,別人,0911000204,', 'required'],
   ['C,7,3,別人,0911000204,,extra', 'malformedRow'],
 ])('the row %s is reported as %s', async (row, reason) => {
   expect(listFaults(await previewRoster(CLEAN_ROSTER + row))).toEqual({ 5: reason });

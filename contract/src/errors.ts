@@ -77,6 +77,13 @@ export const ERRORS = {
   balanceTooLow: [403, 'Your balance is too low — top up first'],
   alreadyOnCall: [403, 'You are already on a call'],
   topUpAtOffice: [403, 'Stores cannot collect this top-up — pay at the office'],
+
+  phoneOfOtherPerson: [403, 'That number is registered under another name and e-mail address'],
+  homeHasNewOccupants: [
+    403,
+    'Other people now live in that home — add this person as a new member instead',
+  ],
+  paymentAlreadyApplied: [403, 'This payment already pays a bill'],
 } as const satisfies Record<string, readonly [number, string]>;
 
 export type ErrorCode = keyof typeof ERRORS;

@@ -68,6 +68,9 @@ const CHINESE_MESSAGES: Record<ErrorCode, string> = {
   balanceTooLow: '餘額不足，請先儲值',
   alreadyOnCall: '您已在通話中',
   topUpAtOffice: '超商無法代收這筆儲值，請至管理室繳納',
+  phoneOfOtherPerson: '這個號碼已登記給其他姓名與電子郵件',
+  homeHasNewOccupants: '這一戶已有新住戶，請改以新增成員的方式加入',
+  paymentAlreadyApplied: '這筆款項已用於另一筆帳單',
 };
 
 /** The English messages are the contract's own. */

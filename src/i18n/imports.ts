@@ -151,12 +151,26 @@ export const imports = {
     '先前的檔案或資料列已入帳',
   ],
   reason_transactionReused: [
-    'This transaction was recorded with another day or amount; tick if it is a new payment',
-    '相同交易序號已以不同日期或金額入帳，若是另一筆款項請勾選',
+    'This transaction was recorded with other details; tick if it is a new payment',
+    '相同交易序號已以不同內容入帳，若是另一筆款項請勾選',
   ],
   reason_topUp: ['Phone top-up', '外線儲值'],
   reason_short: treasury.problem_short,
   reason_overpaid: treasury.problem_overpaid,
   reason_repeated: treasury.problem_repeated,
   reason_unmatched: treasury.problem_unmatched,
+  reason_phoneOfOtherPerson: errors.phoneOfOtherPerson,
+  reason_billExists: errors.billExists,
+  reason_replacesEmail: [
+    'This member has another e-mail address; tick to replace it',
+    '這位成員已有其他電子郵件，勾選後才會取代',
+  ],
+  reason_replacesReference: [
+    'This home’s bill for the item has another reference; tick to replace it, or give this row its own item',
+    '這一戶同項目的帳單已有其他銷帳編號，勾選後才會取代；若是另一筆請改用不同項目',
+  ],
+  reason_undoesCorrection: [
+    'This bill was corrected by hand; tick to overwrite it',
+    '這筆帳單曾手動更正，勾選後才會覆蓋',
+  ],
 } satisfies Texts;

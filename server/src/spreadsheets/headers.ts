@@ -55,3 +55,21 @@ export function scoreHeaderRow(row: string[]): number {
 export function formatHeader(column: ImportColumn): string {
   return `${HEADER_NAMES[column][0]} (${HEADER_NAMES[column].find(name => /^[a-z]/.test(name))})`;
 }
+
+const HEADER_HINTS: Partial<Record<ImportColumn, RegExp>> = {
+  building: /棟|座|BUILD|BLOCK|TOWER/,
+  floor: /樓層|FLOOR/,
+  email: /郵件|信箱|MAIL/,
+  voter: /投票|VOT/,
+  item: /項目|類別|ITEM/,
+  status: /狀態|狀況|情形|已繳|PAID|STATUS/,
+  reference: /銷帳|帳號|REF/,
+  transaction: /交易.*號|TRANS/,
+};
+
+/** Whether an unknown header looks like `column`. Ignoring it could merge homes or re-bill them. */
+export function hasSimilarHeader(headers: string[], column: ImportColumn): boolean {
+  return headers
+    .map(normalizeHeader)
+    .some(header => !COLUMNS_BY_HEADER.has(header) && HEADER_HINTS[column]?.test(header));
+}

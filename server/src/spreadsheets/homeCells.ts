@@ -52,7 +52,9 @@ function readAddresses(row: TableRow): HomeAddress[] {
   if (DATE_PATTERN.test(unitText)) {
     throw new RowFault('unitIsDate', 'unit');
   }
-  if (floor !== null && !/\d\s*F\W|樓/.test(unitText)) {
+  const repeatsFloor =
+    /\d\s*F\W|樓/.test(unitText) || parseFullAddress(unitText)[0]?.floor === floor;
+  if (floor !== null && !repeatsFloor) {
     return [{ building, floor, unit: normalizeUnit(unitText) }];
   }
   if (unitText === '') {
@@ -82,14 +84,19 @@ export function createHomeMatcher<Entry extends { home: HomeAddress }>(entries: 
     ]);
   }
 
-  function listMatches(address: HomeAddress): Entry[] {
+  /** An empty cell of a building column, as merged cells leave, does not stand for any building. */
+  function listMatches(address: HomeAddress, hasBuildingColumn: boolean): Entry[] {
     const candidates = entriesByFloorAndUnit.get(getKey(address)) ?? [];
     const exactMatches = candidates.filter(({ home }) => home.building === address.building);
-    return exactMatches.length > 0 || address.building ? exactMatches : candidates;
+    return exactMatches.length > 0 || address.building || hasBuildingColumn
+      ? exactMatches
+      : candidates;
   }
 
   function findEntry(row: TableRow): Entry | undefined {
-    const [match, ...otherMatches] = new Set(readAddresses(row).flatMap(listMatches));
+    const [match, ...otherMatches] = new Set(
+      readAddresses(row).flatMap(address => listMatches(address, row.hasColumn('building'))),
+    );
     if (otherMatches.length > 0) {
       throw new RowFault('ambiguousHome', 'unit');
     }
@@ -99,7 +106,7 @@ export function createHomeMatcher<Entry extends { home: HomeAddress }>(entries: 
   /** The address of a home that does not exist yet. */
   function readNewAddress(row: TableRow): HomeAddress {
     const [address, ...otherReadings] = readAddresses(row);
-    if (!address || otherReadings.length > 0) {
+    if (!address || otherReadings.some(other => getKey(other) !== getKey(address))) {
       throw new RowFault('ambiguousHome', 'unit');
     }
     // An empty part is a slip unless the community has homes without it.

@@ -9,7 +9,12 @@ import {
   type ImportPreview,
 } from '@menkou/contract';
 import { readCsv } from './csv';
-import { HEADER_SEARCH_ROW_COUNT, listHeaderIndexes, scoreHeaderRow } from './headers';
+import {
+  hasSimilarHeader,
+  HEADER_SEARCH_ROW_COUNT,
+  listHeaderIndexes,
+  scoreHeaderRow,
+} from './headers';
 import { TableRow } from './tableRow';
 import { readWorkbook, type Sheet } from './workbook';
 
@@ -64,10 +69,10 @@ function mapColumns(headers: string[], { kind, columns: chosenColumns = {} }: Ta
     const chosenIndex = chosenColumns[column];
     const [index = null, ...otherIndexes] =
       chosenIndex === undefined ? listHeaderIndexes(headers, column) : [chosenIndex];
-    if (
-      otherIndexes.length > 0 ||
-      (index === null && IMPORT_COLUMNS[kind].required.includes(column))
-    ) {
+    const isExpected =
+      IMPORT_COLUMNS[kind].required.includes(column) ||
+      (chosenIndex === undefined && hasSimilarHeader(headers, column));
+    if (otherIndexes.length > 0 || (index === null && isExpected)) {
       unresolvedColumns.push(column);
     } else {
       columns[column] = index;

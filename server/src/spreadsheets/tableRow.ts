@@ -28,6 +28,10 @@ export class TableRow {
     this.columns = columns;
   }
 
+  hasColumn(column: ImportColumn): boolean {
+    return typeof this.columns[column] === 'number';
+  }
+
   getRawText(column: ImportColumn): string {
     return this.cells[this.columns[column] ?? -1] ?? '';
   }

@@ -1,4 +1,5 @@
 import { SAMPLE_LOGINS } from '../../../dev/sample/logins';
+import { findSignInCode } from '../../../dev/standIns/outbox';
 import { getHouseholdId, getMemberId, ringHome } from '../../../test/support/calls';
 import { expectError, setUpTestServer } from '../../../test/support/testServer';
 import { createCommunity } from './operator';
@@ -149,4 +150,53 @@ test('a retry with the same Idempotency-Key returns the first reply', async () =
   const createHome = () =>
     admin.api.createHousehold({ building: 'C', floor: 1, unit: '1' }, { retryKey: 'key' });
   expect(await createHome()).toEqual(await createHome());
+});
+
+test("a guard's number cannot be added under another name and e-mail address", async () => {
+  const member = {
+    householdId,
+    phone: SAMPLE_LOGINS.guard.phone,
+    displayName: 'Other',
+    email: 'other@example.com',
+  };
+  await expectError(admin.api.createMember(member), 'phoneOfOtherPerson');
+});
+
+test('someone who moved out cannot be reactivated among the next occupants', async () => {
+  await admin.api.moveOut({ id: householdId });
+  await addResident(0);
+  await expectError(
+    admin.api.updateMember({ id: residentId, active: true }),
+    'homeHasNewOccupants',
+  );
+});
+
+test('a new number replaces the old one in every home of that person', async () => {
+  await admin.api.createMember({
+    ...SAMPLE_LOGINS.resident,
+    householdId: await getHouseholdId(admin),
+  });
+  await admin.api.updateMember({ id: residentId, phone: '0911222333' });
+  await expectError(server.publicApi.requestCode(SAMPLE_LOGINS.resident), 'notRegistered');
+});
+
+test('a code sent to a replaced e-mail address no longer works', async () => {
+  const { phone, email } = SAMPLE_LOGINS.neighbour;
+  const id = await getMemberId(await server.signIn('neighbour'));
+  server.parts.gateways.sms = undefined;
+  await server.publicApi.requestCode({ phone });
+  await admin.api.updateMember({ id, email: 'new@example.com' });
+  await expectError(
+    server.publicApi.verifyCode({ phone, code: findSignInCode(server.outbox.sentTexts, email) }),
+    'codeExpired',
+  );
+});
+
+test('a sole resident who is moved by mistake and moved back keeps their inbox', async () => {
+  const neighbour = await server.signIn('neighbour');
+  const [id, ownHouseholdId] = [await getMemberId(neighbour), await getHouseholdId(neighbour)];
+  await admin.api.sendMessage({ householdId: ownHouseholdId, title: 'Hello' });
+  await admin.api.updateMember({ id, householdId });
+  await admin.api.updateMember({ id, householdId: ownHouseholdId });
+  expect((await neighbour.api.listMessages({})).items).toHaveLength(1);
 });

@@ -10,23 +10,31 @@ import {
   listOccupants,
   type MemberRow,
 } from '../features/households/members.repository';
-import { changeMember, type MemberChanges } from '../features/households/members.service';
+import {
+  changeMember,
+  isSameName,
+  type MemberChanges,
+} from '../features/households/members.service';
 import { getMember } from '../features/households/memberViews.repository';
 import { endSessionsOf } from '../features/sessions/sessions.service';
+import { voidCodes } from '../features/sessions/signInCodes.repository';
 import type { Routes } from '../http/routes';
 
 /** Changes a member, and applies the change at once to their sessions, sockets and calls. */
-export function updateMembership(
+function updateMembership(
   context: Context,
   author: Author,
   before: MemberRow,
   changes: MemberChanges,
 ): void {
-  const { db, connections, logger } = context;
+  const { db, connections, gateways, logger } = context;
   const after = changeMember(context, author, before, changes);
-  const endsSessions = (before.active && !after.active) || after.phone !== before.phone;
+  const changesCodeAddress = !gateways.sms && before.email !== null && after.email !== before.email;
+  const endsSessions =
+    (before.active && !after.active) || after.phone !== before.phone || changesCodeAddress;
   const changesRights = after.role !== before.role || after.occupancyId !== before.occupancyId;
   if (endsSessions) {
+    voidCodes(db, before.phone);
     endSessionsOf(context, { memberId: before.id, stationId: null });
   } else if (changesRights) {
     connections.disconnect({ type: 'member', id: before.id });
@@ -41,6 +49,26 @@ export function updateMembership(
       role: after.role,
     };
     db.runAfterCommit(() => logger.info(entry, 'Member access changed'));
+  }
+}
+
+/** A number and an e-mail address are the person's, so they change in every home of theirs. */
+export function updatePerson(
+  context: Context,
+  author: Author,
+  before: MemberRow,
+  changes: MemberChanges,
+): void {
+  const { phone = before.phone, email = before.email, displayName = before.displayName } = changes;
+  const otherMemberships = listActiveMembersByPhone(context.db, before.phone).filter(
+    other => before.active && other.id !== before.id && isSameName(other.displayName, displayName),
+  );
+  updateMembership(context, author, before, changes);
+  for (const other of otherMemberships) {
+    updateMembership(context, author, other, {
+      phone,
+      email: email === before.email ? other.email : email,
+    });
   }
 }
 
@@ -66,7 +94,7 @@ function moveOut(context: Context, author: Author, householdId: string): void {
 export function createMembershipRoutes(context: Context): Routes<typeof membershipEndpoints> {
   return {
     updateMember({ id, ...changes }, actor) {
-      updateMembership(context, actor, getMemberRow(context.db, actor.communityId, id), changes);
+      updatePerson(context, actor, getMemberRow(context.db, actor.communityId, id), changes);
       return getMember(context, actor.communityId, id);
     },
     moveOut: ({ id }, actor) => moveOut(context, actor, id),

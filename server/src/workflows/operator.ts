@@ -2,7 +2,7 @@ import type { Context } from '../context';
 import { insertCommunity } from '../features/households/communities.repository';
 import { listActiveMembersByPhone } from '../features/households/members.repository';
 import { addMember } from '../features/households/members.service';
-import { updateMembership } from './membership';
+import { updatePerson } from './membership';
 
 interface AdminDetails {
   displayName: string;
@@ -17,7 +17,7 @@ export function grantAdmin(context: Context, communityId: string, admin: AdminDe
     candidate => candidate.communityId === communityId,
   );
   if (member) {
-    updateMembership(context, operator, member, {
+    updatePerson(context, operator, member, {
       ...admin,
       email: admin.email ?? member.email,
       role: 'admin',

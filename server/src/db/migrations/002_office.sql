@@ -1,7 +1,7 @@
 -- A trigger's RAISE message is an error code of the contract, and reaches the client as one.
 
 -- Set when the last active member leaves. The next newcomer starts a new occupancy.
-ALTER TABLE households ADD COLUMN is_emptied INTEGER NOT NULL DEFAULT 0 CHECK (is_emptied IN (0, 1));
+ALTER TABLE households ADD COLUMN last_member_id TEXT;
 
 -- Numbers that were taken off a home, so that an old roster does not bring them back.
 CREATE TABLE former_memberships (
@@ -39,7 +39,8 @@ WHEN OLD.active = 1 AND (NEW.active = 0 OR NEW.household_id IS NOT OLD.household
 BEGIN
   UPDATE households SET
     voter_member_id = nullif(voter_member_id, OLD.id),
-    is_emptied = NOT EXISTS (SELECT 1 FROM members WHERE household_id = OLD.household_id AND active = 1)
+    last_member_id = iif(
+      EXISTS (SELECT 1 FROM members WHERE household_id = OLD.household_id AND active = 1), NULL, OLD.id)
   WHERE id = OLD.household_id;
 END;
 

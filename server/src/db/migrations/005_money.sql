@@ -21,7 +21,10 @@ CREATE TABLE bills (
   reference TEXT,
   bank_barcodes TEXT,
   status TEXT NOT NULL CHECK (status IN ('unpaid', 'paid', 'void')),
-  paid_on TEXT CHECK (paid_on IS NULL OR status = 'paid')
+  paid_on TEXT CHECK (paid_on IS NULL OR status = 'paid'),
+  status_changed_at TEXT NOT NULL,
+  -- Corrected or reopened by hand, which a later upload must not silently undo.
+  is_corrected INTEGER NOT NULL DEFAULT 0 CHECK (is_corrected IN (0, 1))
 ) STRICT;
 CREATE INDEX bills_by_period ON bills (community_id, period, status, seq, amount);
 CREATE INDEX unpaid_bills ON bills (household_id, seq, amount) WHERE status = 'unpaid';
@@ -40,10 +43,13 @@ CREATE TABLE payments (
   amount INTEGER NOT NULL CHECK (amount > 0),
   paid_on TEXT NOT NULL,
   bill_id TEXT REFERENCES bills (id),
+  pays_bill INTEGER NOT NULL CHECK (pays_bill IN (0, 1)),
   problem TEXT CHECK (problem IN ('short', 'overpaid', 'repeated', 'unmatched', 'reversed')),
   note TEXT
 ) STRICT;
 CREATE INDEX payments_by_community ON payments (community_id, seq);
+CREATE INDEX payments_by_transaction ON payments (community_id, transaction_id)
+  WHERE transaction_id IS NOT NULL;
 CREATE INDEX payments_by_bill ON payments (bill_id);
 CREATE INDEX unsettled_payments ON payments (community_id, seq) WHERE problem IS NOT NULL AND note IS NULL;
 CREATE UNIQUE INDEX payments_once

@@ -36,7 +36,7 @@ export function createBillPresenter(
   const today = toLocalDay(clock.now(), timezone);
 
   return function presentBill(record: BillRecord): Bill {
-    const { bankBarcodes, ...bill } = record;
+    const { bankBarcodes, statusChangedAt, isCorrected, ...bill } = record;
     const barcodes = bill.status === 'unpaid' ? selectBarcodes(record, settings) : null;
     const collectableUntil = barcodes && readLastDay(barcodes);
     return {

@@ -5,11 +5,14 @@ import { ADDRESS_ORDER } from '../households/households.repository';
 
 export interface BillRecord extends Omit<Bill, 'barcodes' | 'collectableUntil'> {
   bankBarcodes: Barcodes | null;
+  statusChangedAt: string;
+  isCorrected: boolean;
 }
 
 const SELECT_BILLS = `
   b.id, b.household_id AS householdId, h.home_json AS "home:json", b.period, b.item, b.amount,
-  b.due_date AS dueDate, b.reference, b.bank_barcodes AS "bankBarcodes:json", b.status, b.paid_on AS paidOn
+  b.due_date AS dueDate, b.reference, b.bank_barcodes AS "bankBarcodes:json", b.status, b.paid_on AS paidOn,
+  b.status_changed_at AS statusChangedAt, b.is_corrected AS "isCorrected:boolean"
   FROM bills b JOIN households h ON h.id = b.household_id`;
 
 /** Added to an unpaid bill's page position, so that unpaid bills sort before paid ones. */
@@ -92,9 +95,9 @@ export function insertBill(
 ): void {
   db.run(
     `INSERT INTO bills (id, community_id, household_id, occupancy_id, period, item, amount,
-                        due_date, reference, bank_barcodes, status)
+                        due_date, reference, bank_barcodes, status, status_changed_at)
      VALUES (@id, @communityId, @householdId, @occupancyId, @period, @item, @amount,
-             @dueDate, @reference, @bankBarcodes, @status)`,
+             @dueDate, @reference, @bankBarcodes, @status, @statusChangedAt)`,
     { ...bill, communityId, occupancyId },
   );
 }
@@ -109,10 +112,17 @@ export function updateBillFields(db: Database, { home, ...bill }: BillRecord): v
 
 export function updateBillStatus(
   db: Database,
-  change: Pick<Bill, 'id' | 'status' | 'paidOn'> & { occupancyId: string },
+  change: Pick<BillRecord, 'id' | 'status' | 'paidOn' | 'statusChangedAt'> & {
+    occupancyId: string;
+  },
 ): void {
   db.run(
-    'UPDATE bills SET status = @status, paid_on = @paidOn, occupancy_id = @occupancyId WHERE id = @id',
+    `UPDATE bills SET status = @status, paid_on = @paidOn, status_changed_at = @statusChangedAt,
+                      occupancy_id = @occupancyId WHERE id = @id`,
     change,
   );
+}
+
+export function markBillCorrected(db: Database, id: string): void {
+  db.run('UPDATE bills SET is_corrected = 1 WHERE id = @id', { id });
 }

@@ -4,7 +4,12 @@ import type { Routes } from '../../http/routes';
 import { listChanges } from '../audit/audit.service';
 import { getHousehold } from '../households/households.repository';
 import { createBillPresenter, presentBillPage } from './billPresenter';
-import { getVisibleBill, listHomeBills, type BillRecord } from './bills.repository';
+import {
+  getVisibleBill,
+  listHomeBills,
+  markBillCorrected,
+  type BillRecord,
+} from './bills.repository';
 import {
   auditBill,
   changeBill,
@@ -40,6 +45,7 @@ export function createBillRoutes(context: Context): Routes<typeof billEndpoints>
         ...fields,
         bankBarcodes: null,
       });
+      markBillCorrected(db, id);
       return { id };
     },
     payBillInCash({ id }, actor) {
@@ -49,6 +55,7 @@ export function createBillRoutes(context: Context): Routes<typeof billEndpoints>
         amount: bill.amount,
         paidOn,
         billId: id,
+        paysBill: true,
         reference: null,
         transactionId: null,
         problem: null,
@@ -58,6 +65,7 @@ export function createBillRoutes(context: Context): Routes<typeof billEndpoints>
     },
     reopenBill({ id, reason }, actor) {
       const bill = getBillWithStatus(context, actor, id, 'paid');
+      markBillCorrected(db, id);
       reversePayments(db, id, reason);
       setBillStatus(context, actor.communityId, bill, 'unpaid');
       auditBill(context, actor, 'billReopened', bill, listReasonChanges(bill, reason));

@@ -1,5 +1,6 @@
 import { randomUUID } from 'node:crypto';
 import {
+  addDays,
   addMonths,
   ApiError,
   type AuditEntry,
@@ -8,6 +9,7 @@ import {
   type treasuryEndpoints,
 } from '@menkou/contract';
 import type { MemberActor } from '../../actor';
+import { getTimestamp } from '../../clock';
 import type { Context } from '../../context';
 import { mapConstraintError } from '../../db/sqliteErrors';
 import type { Author } from '../audit/audit.repository';
@@ -77,6 +79,8 @@ export function issueBill(
     home: household.home,
     status: isPaid ? 'paid' : 'unpaid',
     paidOn: null,
+    statusChangedAt: getTimestamp(context.clock),
+    isCorrected: false,
   };
   const occupancyId = isPaid
     ? getOccupancyAt(db, household.id, bill.period)
@@ -132,9 +136,19 @@ export function setBillStatus(
   paidOn: string | null = null,
 ): void {
   const household = getHousehold(context.db, communityId, bill.householdId);
-  updateBillStatus(context.db, { id: bill.id, status, paidOn, occupancyId: household.occupancyId });
+  // A payment can be reported after its payer has moved out.
+  const occupancyId = paidOn
+    ? getOccupancyAt(context.db, household.id, addDays(paidOn, 1))
+    : household.occupancyId;
+  updateBillStatus(context.db, {
+    id: bill.id,
+    status,
+    paidOn,
+    occupancyId,
+    statusChangedAt: getTimestamp(context.clock),
+  });
   if (status === 'paid') {
-    notifyHome(context, household.occupancyId, 'paid', bill);
+    notifyHome(context, occupancyId, 'paid', bill);
   }
   context.connections.publishToHomeAndStaff('bills', household);
 }

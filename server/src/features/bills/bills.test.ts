@@ -1,8 +1,8 @@
-import { SECOND_MS } from '@menkou/contract';
+import { DAY_MS, SECOND_MS } from '@menkou/contract';
 import { SAMPLE_BILLING_SETTINGS } from '../../../../dev/sample/moneyEvents';
 import { getHouseholdId } from '../../../../test/support/calls';
 import { commitImport, listFaults, previewImport } from '../../../../test/support/spreadsheets';
-import { setUpTestServer } from '../../../../test/support/testServer';
+import { expectError, setUpTestServer } from '../../../../test/support/testServer';
 
 const server = setUpTestServer();
 const HEADER = 'unit,period,item,amount,due date,reference,status';
@@ -78,6 +78,17 @@ describe('a bill upload', () => {
     expect(await getBill()).toMatchObject({ status: 'paid', barcodes: null });
   });
 
+  test('does not undo a correction made by hand', async () => {
+    await admin.api.correctBill({ ...(await getBill()), amount: 240 });
+    await commitImport(admin, 'bills', BILLS);
+    expect((await getBill()).amount).toBe(240);
+  });
+
+  test('does not overwrite a bill that has another reference', async () => {
+    await commitImport(admin, 'bills', `${HEADER}\nA-12F-3,2027-01,,500,2027-01-31,2001,`);
+    expect((await getBill()).amount).toBe(2400);
+  });
+
   test('does not bring back a voided bill', async () => {
     await admin.api.voidBill({ id: (await getBill()).id, reason: 'Mistake' });
     await commitImport(admin, 'bills', BILLS);
@@ -113,6 +124,13 @@ describe('a payment upload', () => {
 
   test.each([
     ['the same file', MIXED_ROWS, MIXED_ROWS, 4],
+    ['two payers with no reference', ',100,116/01/20,', ',100,116/01/20,\n,100,116/01/20,', 2],
+    [
+      'one transaction without and then with its reference',
+      ',100,116/01/20,T1',
+      '999,100,116/01/20,T1',
+      1,
+    ],
     [
       'two transactions that are otherwise alike',
       '999,100,116/01/20,T1',
@@ -176,4 +194,51 @@ test('the next occupant sees unpaid bills and no paid ones', async () => {
   });
   await commitImport(admin, 'bills', `${HEADER}\n${paidRow}`);
   expect(await listBills(await server.signInByPhone(phone))).toMatchObject([{ status: 'unpaid' }]);
+});
+
+test('a payment that a bill upload already reported does not also pay the next bill', async () => {
+  await commitImport(
+    admin,
+    'bills',
+    `${HEADER}\nA-12F-3,2026-12,管理費,2400,2026-12-31,0070010000000011,超商繳款`,
+  );
+  await uploadPayments('70010000000011,2400,116/01/05,');
+  expect(await getBill()).toMatchObject({ period: '2027-01', status: 'unpaid' });
+});
+
+test('an overpayment cannot also pay a second bill', async () => {
+  const other = await admin.api.createBill({
+    ...(await getBill()),
+    item: 'Parking',
+    reference: '',
+  });
+  await uploadPayments('70010000000011,2410,116/01/19,');
+  const [{ id }] = (await admin.api.listPayments({})).items;
+  await expectError(
+    admin.api.settlePayment({ id, note: 'Rest', billId: other.id }),
+    'paymentAlreadyApplied',
+  );
+});
+
+test('undoing a payment leaves a refunded repeat settled', async () => {
+  await uploadPayments('70010000000011,2400,116/01/19,\n70010000000011,2400,116/01/20,');
+  await admin.api.settlePayment({
+    id: (await admin.api.listPayments({})).items[0].id,
+    note: 'Refunded',
+  });
+  await admin.api.reopenBill({ id: (await getBill()).id, reason: 'Mistake' });
+  expect(await listProblems()).toEqual(['reversed']);
+});
+
+test('a bill paid before a move-out and reported after it is hidden from the next occupant', async () => {
+  const householdId = await getHouseholdId(resident);
+  server.clock.advanceBy(3 * DAY_MS);
+  await admin.api.moveOut({ id: householdId });
+  const { phone } = await admin.api.createMember({
+    householdId,
+    displayName: 'New',
+    phone: '0911000001',
+  });
+  await uploadPayments('70010000000011,2400,116/01/16,');
+  expect(await listBills(await server.signInByPhone(phone))).toEqual([]);
 });

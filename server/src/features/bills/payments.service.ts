@@ -1,5 +1,11 @@
 import { randomUUID } from 'node:crypto';
-import type { ParsedInputOf, PaymentProblem, treasuryEndpoints } from '@menkou/contract';
+import {
+  addDays,
+  ApiError,
+  type ParsedInputOf,
+  type PaymentProblem,
+  type treasuryEndpoints,
+} from '@menkou/contract';
 import type { MemberActor } from '../../actor';
 import type { Context } from '../../context';
 import { listChanges, recordAudit } from '../audit/audit.service';
@@ -7,18 +13,13 @@ import { listBillsByReference, type BillRecord } from './bills.repository';
 import { getBillWithStatus, setBillStatus } from './bills.service';
 import {
   getUnsettledPayment,
+  hasPayment,
   insertPayment,
   markPaymentSettled,
+  type BankPayment,
   type PaymentRecord,
 } from './payments.repository';
 import { readBarcodeAmount } from './storeBarcode';
-
-export interface BankPayment {
-  reference: string;
-  amount: number;
-  paidOn: string;
-  transactionId: string | null;
-}
 
 /** A bank's barcode may ask for a handling fee on top of the bill. */
 function isExactAmount(bill: BillRecord, amount: number): boolean {
@@ -54,13 +55,23 @@ export function recordPayment(
 export function applyBankPayment(context: Context, communityId: string, payment: BankPayment) {
   const bills = listBillsByReference(context.db, communityId, payment.reference);
   const unpaidBills = bills.filter(({ status }) => status === 'unpaid');
+  // An upload may have marked a bill paid because of this very payment.
+  const reportedBill = bills.findLast(
+    ({ id, status, paidOn, statusChangedAt }) =>
+      status === 'paid' &&
+      !paidOn &&
+      addDays(payment.paidOn, -1) <= statusChangedAt &&
+      !hasPayment(context.db, id),
+  );
   const bill =
+    reportedBill ??
     unpaidBills.find(candidate => isExactAmount(candidate, payment.amount)) ??
     unpaidBills[0] ??
     bills.at(-1);
   const problem = findProblem(bill, payment.amount);
-  recordPayment(context, communityId, { ...payment, billId: bill?.id ?? null, problem });
-  if (bill && (problem === null || problem === 'overpaid')) {
+  const paysBill = problem === null || problem === 'overpaid';
+  recordPayment(context, communityId, { ...payment, billId: bill?.id ?? null, paysBill, problem });
+  if (bill && paysBill) {
     setBillStatus(context, communityId, bill, 'paid', payment.paidOn);
   }
   return { bill, problem };
@@ -72,6 +83,9 @@ export function settlePayment(
   { id, note, billId = null }: ParsedInputOf<typeof treasuryEndpoints.settlePayment>,
 ): void {
   const payment = getUnsettledPayment(context.db, actor.communityId, id);
+  if (billId && payment.problem === 'overpaid') {
+    throw new ApiError('paymentAlreadyApplied');
+  }
   const bill = billId ? getBillWithStatus(context, actor, billId, 'unpaid') : null;
   if (bill) {
     setBillStatus(context, actor.communityId, bill, 'paid', payment.paidOn);

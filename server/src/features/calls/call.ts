@@ -48,7 +48,7 @@ export interface Call {
   pictureId?: string;
   participants: Set<Participant>;
   declinedMemberIds: Set<string | null>;
-  cancelRingTimer: CancelTimer;
+  cancelTimeout: CancelTimer;
 }
 
 export function hasVideo({ from: { party } }: Call): boolean {

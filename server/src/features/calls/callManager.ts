@@ -1,6 +1,7 @@
 import { randomUUID } from 'node:crypto';
 import {
   ApiError,
+  MINUTE_MS,
   RECONNECT_TIMEOUT_MS,
   RING_TIMEOUT_MS,
   type CallEndReason,
@@ -9,7 +10,7 @@ import type { Actor, MemberActor } from '../../actor';
 import type { Context } from '../../context';
 import type { MediaServer } from '../../media/media';
 import type { PresenceListener } from '../../realtime/commands';
-import { sendPush } from '../inbox/push';
+import { listPushDevices, sendPush } from '../inbox/push';
 import {
   getFinalState,
   listCallees,
@@ -20,6 +21,9 @@ import {
 } from './call';
 import { recordCallAnswer, recordCallFinish, recordCallStart } from './callHistory';
 import { CallRegistry } from './callRegistry';
+
+/** A forgotten call would keep the panel busy and the home able to unlock. */
+export const MAX_DOOR_CALL_MS = 5 * MINUTE_MS;
 
 interface CallRequest {
   from: CallSide;
@@ -68,7 +72,12 @@ export class CallManager implements PresenceListener {
   }
 
   activateCall(call: Call, answerer?: MemberActor): void {
-    call.cancelRingTimer();
+    call.cancelTimeout();
+    if (call.from.party.kind === 'station') {
+      call.cancelTimeout = this.context.clock.setTimer(MAX_DOOR_CALL_MS, () =>
+        this.finishCall(call, 'hungUp'),
+      );
+    }
     call.state = 'active';
     call.answeredAtMs = this.context.clock.now();
     recordCallAnswer(this.context, call, answerer);
@@ -88,7 +97,10 @@ export class CallManager implements PresenceListener {
       this.registry.removeParticipant(callee);
     }
     memberDevices.forEach(device => this.registry.sendState(device));
-    if (this.registry.listEligibleActors(call).length === 0) {
+    const isPushPending = listPushDevices(this.context, call.to.audience).some(
+      ({ memberId }) => !call.declinedMemberIds.has(memberId),
+    );
+    if (this.registry.listEligibleActors(call).length === 0 && !isPushPending) {
       this.finishCall(call, 'declined');
     } else {
       this.updateRingingCalls(call.communityId);
@@ -112,7 +124,7 @@ export class CallManager implements PresenceListener {
     if (!this.registry.calls.delete(call)) {
       return;
     }
-    call.cancelRingTimer();
+    call.cancelTimeout();
     call.state = getFinalState(call, reason);
     call.endReason = reason;
     call.endedAtMs = this.context.clock.now();
@@ -195,7 +207,7 @@ export class CallManager implements PresenceListener {
       isLastMinute: false,
       participants: new Set(),
       declinedMemberIds: new Set(),
-      cancelRingTimer: this.context.clock.setTimer(RING_TIMEOUT_MS, () =>
+      cancelTimeout: this.context.clock.setTimer(RING_TIMEOUT_MS, () =>
         this.finishCall(call, 'noAnswer'),
       ),
     };

@@ -145,3 +145,11 @@ test('recent calls are paged newest first', async () => {
   expect([...firstPage.items, ...lastPage.items].map(({ id }) => id)).toEqual(callIds);
   expect(lastPage.nextCursor).toBeNull();
 });
+
+test('a decline leaves the call ringing for a housemate who was woken by push', async () => {
+  const [caller, resident] = await server.connectDevices('neighbour', 'resident');
+  server.parts.gateways.push = { send: async () => {} };
+  await (await server.signIn('housemate')).api.enablePush({});
+  await resident.sendCommand('declineCall', await callHome(caller, resident));
+  expect(await caller.getCall()).toMatchObject({ state: 'ringing' });
+});

@@ -3,6 +3,7 @@ import { UNLOCK_WINDOW_MS } from '@menkou/contract';
 import { ringHome, unlockDoor } from '../../../../test/support/calls';
 import { expectError, setUpTestServer } from '../../../../test/support/testServer';
 import { RELAY_TIMEOUT_MS } from '../../gateways/lockRelay';
+import { MAX_DOOR_CALL_MS } from '../calls/callManager';
 import { DOUBLE_TAP_WINDOW_MS } from './doorLocks';
 import { UNLOCK_TOKEN_LIFETIME_MS } from './unlock.service';
 
@@ -112,4 +113,10 @@ test('door events are visible to their home and to staff only', async () => {
   expect(await listEvents(resident)).toMatchObject(expected);
   expect(await listEvents(guard)).toMatchObject(expected);
   expect(await listEvents(neighbour)).toEqual([]);
+});
+
+test('an answered door call that nobody hangs up ends by itself', async () => {
+  await resident.sendCommand('answerCall', await ringHome(panel, resident));
+  server.clock.advanceBy(MAX_DOOR_CALL_MS);
+  expect(await panel.getCall()).toMatchObject({ state: 'ended' });
 });

@@ -34,8 +34,9 @@ export function listOwnReadings(
 
 /** The meter's two latest readings, newest first, whoever lived there. */
 export function listLatestMeterValues(db: Database, householdId: string) {
-  return db.selectAll<{ id: string; period: string; tenths: number }>(
-    'SELECT id, period, tenths FROM gas_readings WHERE household_id = @householdId ORDER BY period DESC LIMIT 2',
+  return db.selectAll<{ id: string; occupancyId: string; period: string; tenths: number }>(
+    `SELECT id, occupancy_id AS occupancyId, period, tenths FROM gas_readings
+     WHERE household_id = @householdId ORDER BY period DESC LIMIT 2`,
     { householdId },
   );
 }

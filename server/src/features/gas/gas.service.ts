@@ -43,7 +43,11 @@ export function saveGasReading(
     throw new ApiError('periodEnded');
   }
   const previous = latestValues.find(reading => reading.period < period);
-  const isMeterReplaced = previous !== undefined && tenths < previous.tenths;
+  // The last occupants' reading of this month is not a typo of the new ones.
+  const lowerBound = latestValues.find(
+    reading => reading === previous || reading.occupancyId !== household.occupancyId,
+  );
+  const isMeterReplaced = lowerBound !== undefined && tenths < lowerBound.tenths;
   if (isMeterReplaced && !submission.isMeterReplaced) {
     throw new ApiError('readingLower');
   }

@@ -79,3 +79,14 @@ test('missing homes are paged in address order', async () => {
   const second = await api.listHomeReadings({ ...input, cursor: first.nextCursor });
   expect([...first.items, ...second.items]).toMatchObject((await api.getDirectory({})).homes);
 });
+
+test("a value below the last occupants' reading of this month needs the confirmation", async () => {
+  const { api } = await server.signIn('admin');
+  const householdId = await getHouseholdId(resident);
+  await submitFebruary(1300);
+  await api.moveOut({ id: householdId });
+  await expectError(
+    api.enterGasReading({ householdId, period: '2027-02', value: 1250 }),
+    'readingLower',
+  );
+});

@@ -8,13 +8,14 @@ export interface HouseholdRow {
   home: Home;
   occupancyId: string;
   voterMemberId: string | null;
-  isEmptied: boolean;
+  /** Set while the home is empty: the member who left it last. */
+  lastMemberId: string | null;
 }
 
 const SELECT_HOUSEHOLDS = `
   SELECT id, community_id AS communityId, home_json AS "home:json",
          occupancy_id AS occupancyId, voter_member_id AS voterMemberId,
-         is_emptied AS "isEmptied:boolean"
+         last_member_id AS lastMemberId
   FROM households WHERE community_id = @communityId`;
 
 export const ADDRESS_ORDER = 'building, floor, length(unit), unit';
@@ -80,7 +81,7 @@ export function startOccupancy(db: Database, id: string, now: string): string {
 }
 
 export function markHouseholdOccupied(db: Database, id: string): void {
-  db.run('UPDATE households SET is_emptied = 0 WHERE id = @id', { id });
+  db.run('UPDATE households SET last_member_id = NULL WHERE id = @id', { id });
 }
 
 export function updateAddress(db: Database, home: Home): void {
@@ -114,11 +115,11 @@ export const PAGE_BY_ADDRESS = `
     FROM households WHERE rowid = @cursor AND community_id = @communityId)
   ORDER BY ${ADDRESS_ORDER} LIMIT @limit`;
 
-/** The occupancy that the home had when `period` began, or else its first. */
-export function getOccupancyAt(db: Database, householdId: string, period: string): string {
+/** The occupancy that the home had at the start of `date`, a day or a month, or else its first. */
+export function getOccupancyAt(db: Database, householdId: string, date: string): string {
   return db.selectOne<{ id: string }>(
     `SELECT id FROM occupancies WHERE household_id = @householdId
-     ORDER BY iif(started_at < @period, -rowid, rowid) LIMIT 1`,
-    { householdId, period },
+     ORDER BY iif(started_at < @date, -rowid, rowid) LIMIT 1`,
+    { householdId, date },
   ).id;
 }

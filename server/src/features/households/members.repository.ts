@@ -94,14 +94,14 @@ export function wasNumberRemoved(db: Database, communityId: string, phone: strin
   );
 }
 
-/** The home's active member with this number, or else its latest inactive one. */
-export function findMemberOfHome(
+/** The occupancy's active member with this number, or else its latest inactive one. */
+export function findOccupantByPhone(
   db: Database,
-  householdId: string,
+  occupancyId: string,
   phone: string,
 ): MemberRow | undefined {
   return db.selectFirst(
-    `${SELECT_MEMBERS} WHERE household_id = @householdId AND phone = @phone ORDER BY active DESC, seq DESC`,
-    { householdId, phone },
+    `${SELECT_MEMBERS} WHERE occupancy_id = @occupancyId AND phone = @phone ORDER BY active DESC, seq DESC`,
+    { occupancyId, phone },
   );
 }

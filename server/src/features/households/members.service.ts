@@ -1,4 +1,4 @@
-import { ApiError, formatHome } from '@menkou/contract';
+import { ApiError, formatHome, normalizeText } from '@menkou/contract';
 import { getTimestamp } from '../../clock';
 import type { Context } from '../../context';
 import { mapConstraintError } from '../../db/sqliteErrors';
@@ -20,7 +20,7 @@ import {
 /** The household limit, the last admin and the voter are enforced by database triggers. */
 
 export type MemberChanges = Partial<Omit<MemberRow, 'id' | 'communityId' | 'occupancyId'>>;
-type UnsavedMember = Omit<MemberRow, 'id'>;
+type UnsavedMember = Omit<MemberRow, 'id'> & { id?: string };
 
 function findHousehold(
   { db }: Context,
@@ -41,13 +41,34 @@ function joinOccupancy(
   if (member.role === 'guard' && household) {
     throw new ApiError('guardWithHome');
   }
-  if (!household?.isEmptied || !member.active) {
+  if (!household?.lastMemberId || !member.active) {
     return household?.occupancyId ?? null;
   }
   markHouseholdOccupied(db, household.id);
-  return member.occupancyId === household.occupancyId
+  const isReturning =
+    member.occupancyId === household.occupancyId || member.id === household.lastMemberId;
+  return isReturning
     ? household.occupancyId
     : startOccupancy(db, household.id, getTimestamp(clock));
+}
+
+export function isSameName(a: string, b: string): boolean {
+  return normalizeText(a).replace(/\s/g, '') === normalizeText(b).replace(/\s/g, '');
+}
+
+/** A code sent to any address of a number opens all of its memberships, so they must be one person's. */
+function assertSamePerson({ db }: Context, member: UnsavedMember): void {
+  const others = listActiveMembersByPhone(db, member.phone).filter(
+    ({ id, communityId }) => id !== member.id && communityId === member.communityId,
+  );
+  if (
+    member.active &&
+    others.some(
+      other => other.email !== member.email && !isSameName(other.displayName, member.displayName),
+    )
+  ) {
+    throw new ApiError('phoneOfOtherPerson');
+  }
 }
 
 function publishMemberChange({ db, connections }: Context, member: UnsavedMember): void {
@@ -73,6 +94,7 @@ export function addMember(
     occupancyId: null,
     active: true,
   };
+  assertSamePerson(context, member);
   const household = findHousehold(context, member);
   member.occupancyId = joinOccupancy(context, member, household);
   const id = mapConstraintError('UNIQUE', 'alreadyMember', () =>
@@ -119,7 +141,17 @@ export function changeMember(
   if (!after.active && after.householdId !== before.householdId) {
     throw new ApiError('memberInactive');
   }
-  const occupancyId = joinOccupancy(context, after, findHousehold(context, after));
+  assertSamePerson(context, after);
+  const household = findHousehold(context, after);
+  const returnsToSameHome = after.active && !before.active && household?.id === before.householdId;
+  if (
+    returnsToSameHome &&
+    !household.lastMemberId &&
+    household.occupancyId !== before.occupancyId
+  ) {
+    throw new ApiError('homeHasNewOccupants');
+  }
+  const occupancyId = joinOccupancy(context, after, household);
   // An inactive member stays in the occupancy that they left.
   after.occupancyId = after.active ? occupancyId : before.occupancyId;
   mapConstraintError('UNIQUE', 'alreadyMember', () => updateMemberRow(context.db, after));

@@ -5,7 +5,7 @@ import { callGateway } from '../../gateways/timeout';
 import type { Audience } from '../../realtime/connections';
 import { claimDeliveries, insertDeliveries, type FallbackDelivery } from './fallback.repository';
 import { getFallbackText } from './fallbackText';
-import { listPushTokens } from './push';
+import { listPushDevices } from './push';
 
 const DELIVERIES_PER_MEMBER = { maxCount: 5, windowMs: DAY_MS };
 const BATCH_SIZE = 10;
@@ -13,7 +13,7 @@ const BATCH_SIZE = 10;
 export function isReachable(context: Context, audience: Audience): boolean {
   return (
     context.connections.listActors(audience).length > 0 ||
-    listPushTokens(context, audience).length > 0
+    listPushDevices(context, audience).length > 0
   );
 }
 

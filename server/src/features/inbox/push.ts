@@ -9,32 +9,28 @@ const AUDIENCE_CONDITIONS: Partial<Record<Audience['type'], string>> = {
   residents: 'm.community_id = @id AND m.occupancy_id IS NOT NULL',
 };
 
-/** The tokens of the audience's devices that have one and have no socket. */
-export function listPushTokens(
-  { db, connections, gateways }: Context,
-  { type, id }: Audience,
-): string[] {
+/** The audience's devices that have a push token and no socket. */
+export function listPushDevices({ db, connections, gateways }: Context, { type, id }: Audience) {
   const condition = AUDIENCE_CONDITIONS[type];
   if (!gateways.push || !condition) {
     return [];
   }
-  const devices = db.selectAll<{ id: string; pushToken: string }>(
-    `SELECT d.id, d.push_token AS pushToken FROM members m JOIN devices d ON d.member_id = m.id
+  const devices = db.selectAll<{ id: string; memberId: string; pushToken: string }>(
+    `SELECT d.id, m.id AS memberId, d.push_token AS pushToken
+     FROM members m JOIN devices d ON d.member_id = m.id
      WHERE ${condition} AND m.active = 1 AND d.push_token IS NOT NULL`,
     { id },
   );
-  return devices
-    .filter(device => !connections.isDeviceConnected(device.id))
-    .map(device => device.pushToken);
+  return devices.filter(device => !connections.isDeviceConnected(device.id));
 }
 
 /** Sends after the commit, and does not wait for the gateway. */
 export function sendPush(context: Context, audience: Audience, message: PushMessage): void {
   const { db, gateways, logger } = context;
-  for (const token of listPushTokens(context, audience)) {
+  for (const { pushToken } of listPushDevices(context, audience)) {
     db.runAfterCommit(async () => {
       try {
-        await gateways.push?.send(token, message);
+        await gateways.push?.send(pushToken, message);
       } catch (error) {
         logger.warn({ err: error }, 'Push failed');
       }

@@ -5,7 +5,8 @@ import type { Database } from '../../db/database';
 import { generateDigits } from '../../secrets';
 import { getBillingSettings } from '../bills/billingSettings.repository';
 import { listBillsByReference } from '../bills/bills.repository';
-import { recordPayment, type BankPayment } from '../bills/payments.service';
+import type { BankPayment } from '../bills/payments.repository';
+import { recordPayment } from '../bills/payments.service';
 import { BARCODE_SEGMENT_LENGTHS, createBarcodes } from '../bills/storeBarcode';
 import { addLedgerEntry } from './ledger';
 
@@ -82,6 +83,7 @@ export function applyTopUpPayment(
     const sourceId = recordPayment(context, communityId, {
       ...payment,
       billId: null,
+      paysBill: false,
       problem: null,
     });
     addLedgerEntry(context, topUp, { kind: 'storeTopUp', cents: payment.amount * 100, sourceId });

@@ -40,3 +40,7 @@ export function deleteUntriedCode(db: Database, seq: number): void {
 export function deleteCodesBefore(db: Database, cutoff: string): void {
   db.run('DELETE FROM sign_in_codes WHERE sent_at < @cutoff', { cutoff });
 }
+
+export function voidCodes(db: Database, phone: string): void {
+  db.run('UPDATE sign_in_codes SET is_used = 1 WHERE phone = @phone', { phone });
+}

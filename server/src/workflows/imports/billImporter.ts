@@ -85,6 +85,15 @@ function listBarcodeRemarks({ bankBarcodes, amount, dueDate }: BillFields): RowR
   return remarks.filter(remark => remark !== false);
 }
 
+/** Changes to a bill that need the admin's tick. */
+function listOverrides(bill: BillRecord, fields: BillFields, isPaid: boolean): RowReason[] {
+  if (bill.reference && fields.reference && getReferenceKey(bill) !== getReferenceKey(fields)) {
+    return ['replacesReference'];
+  }
+  const differs = isPaid || fields.amount !== bill.amount || fields.dueDate !== bill.dueDate;
+  return bill.status === 'unpaid' && bill.isCorrected && differs ? ['undoesCorrection'] : [];
+}
+
 export function createBillImporter(context: Context, actor: MemberActor): RowImporter {
   const homeMatcher = createHomeMatcher(listHouseholds(context.db, actor.communityId));
   const matchBill = createBillMatcher(context.db, actor.communityId);
@@ -111,7 +120,7 @@ export function createBillImporter(context: Context, actor: MemberActor): RowImp
     };
   }
 
-  return row => {
+  return (row, isApproved) => {
     const household = homeMatcher.findEntry(row);
     if (!household) {
       throw new RowFault('unknownHome', 'unit');
@@ -135,11 +144,19 @@ export function createBillImporter(context: Context, actor: MemberActor): RowImp
       issueBill(context, household, fields, isPaid);
       return { ...summary, outcome: 'add', reasons: listBarcodeRemarks(fields) };
     }
+    const overrides = listOverrides(bill, fields, isPaid);
+    if (overrides.length > 0 && !isApproved) {
+      return { ...summary, outcome: 'needsApproval', reasons: overrides };
+    }
     const { outcome, reasons } = updateBill(
       bill,
       { ...fields, item: row.getText('item') || bill.item },
       isPaid,
     );
-    return { ...summary, outcome, reasons: [...reasons, ...listBarcodeRemarks(fields)] };
+    return {
+      ...summary,
+      outcome,
+      reasons: [...overrides, ...reasons, ...listBarcodeRemarks(fields)],
+    };
   };
 }

@@ -32,7 +32,12 @@ const IMPORTER_FACTORIES: Record<
 
 function toRowFault(error: unknown): RowFault {
   const code = findApiError(error)?.code;
-  if (code === 'householdFull' || code === 'phoneInOtherCommunity') {
+  if (
+    code === 'householdFull' ||
+    code === 'phoneInOtherCommunity' ||
+    code === 'phoneOfOtherPerson' ||
+    code === 'billExists'
+  ) {
     return new RowFault(code);
   }
   if (error instanceof RowFault) {

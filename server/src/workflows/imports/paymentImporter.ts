@@ -2,10 +2,12 @@ import { parseAmount, parseReference, type RowReason } from '@menkou/contract';
 import type { MemberActor } from '../../actor';
 import type { Context } from '../../context';
 import {
-  listPaymentsByReference,
+  findSamePayment,
+  hasSimilarTransaction,
   setTransactionId,
+  type BankPayment,
 } from '../../features/bills/payments.repository';
-import { applyBankPayment, type BankPayment } from '../../features/bills/payments.service';
+import { applyBankPayment } from '../../features/bills/payments.service';
 import { applyTopUpPayment } from '../../features/phone/topUps';
 import { readDay } from '../../spreadsheets/dateCells';
 import type { TableRow } from '../../spreadsheets/tableRow';
@@ -29,30 +31,32 @@ function readPayment(row: TableRow): BankPayment {
 export function createPaymentImporter(context: Context, { communityId }: MemberActor): RowImporter {
   const { db } = context;
 
-  /** `conflict` is a known transaction number with another day or amount. */
-  function checkForDuplicate({
-    reference,
-    amount,
-    paidOn,
-    transactionId,
-  }: BankPayment): 'duplicate' | 'conflict' | null {
-    const recorded = listPaymentsByReference(db, communityId, reference);
-    const alike = recorded.filter(other => other.amount === amount && other.paidOn === paidOn);
-    if (alike.some(other => !transactionId || other.transactionId === transactionId)) {
+  const anonymousCounts = new Map<string, number>();
+
+  /** Alike rows with no reference or transaction are different payers, so each gets an ordinal. */
+  function identifyPayment(payment: BankPayment): BankPayment {
+    if (payment.reference || payment.transactionId) {
+      return payment;
+    }
+    const key = `${payment.paidOn}/${payment.amount}`;
+    anonymousCounts.set(key, (anonymousCounts.get(key) ?? 0) + 1);
+    return { ...payment, transactionId: `${key}/${anonymousCounts.get(key)}` };
+  }
+
+  /** `conflict` is a known transaction whose other details differ. */
+  function checkForDuplicate(payment: BankPayment): 'duplicate' | 'conflict' | null {
+    const recorded = findSamePayment(db, communityId, payment);
+    if (recorded && !recorded.transactionId && payment.transactionId) {
+      setTransactionId(db, recorded.id, payment.transactionId);
+    }
+    if (recorded) {
       return 'duplicate';
     }
-    const withoutTransaction = alike.find(other => !other.transactionId);
-    if (transactionId && withoutTransaction) {
-      setTransactionId(db, withoutTransaction.id, transactionId);
-      return 'duplicate';
-    }
-    return transactionId && recorded.some(other => other.transactionId === transactionId)
-      ? 'conflict'
-      : null;
+    return hasSimilarTransaction(db, communityId, payment) ? 'conflict' : null;
   }
 
   return (row, isApproved) => {
-    const payment = readPayment(row);
+    const payment = identifyPayment(readPayment(row));
     const duplication = checkForDuplicate(payment);
     const reasons: RowReason[] = duplication === 'conflict' ? ['transactionReused'] : [];
     const summary = { label: payment.reference, amount: payment.amount, reasons };

@@ -1,5 +1,6 @@
 import { formatHome } from '@menkou/contract';
 import iconv from 'iconv-lite';
+import { SAMPLE_LOGINS } from '../../../../dev/sample/logins';
 import { getMemberId } from '../../../../test/support/calls';
 import {
   commitImport,
@@ -168,4 +169,31 @@ test.each([
   ],
 ])('a file with %s is refused', async (_description, createContent, code) => {
   await expectError(previewRoster(createContent()), code);
+});
+
+test('an empty building cell does not match a home of another building', async () => {
+  expect(listFaults(await previewRoster(`${CLEAN_ROSTER},7,2,別人,0911000204,`))).toEqual({
+    5: 'required',
+  });
+});
+
+test('an unknown header that looks like an optional column has to be picked', async () => {
+  expect((await previewRoster(CLEAN_ROSTER.replace('building', '棟號'))).unresolvedColumns).toEqual(
+    ['building'],
+  );
+});
+
+test.each(['12-3', '12F3', 'A-12-3'])(
+  'the unit %s beside its floor is the existing home',
+  async unit => {
+    const { rows } = await previewRoster(`${HEADER}\nA,12,${unit},別人,0911000204,`);
+    expect(rows[0].home).toEqual(SAMPLE_LOGINS.resident.home);
+  },
+);
+
+test('an e-mail address is not replaced without approval', async () => {
+  const { rows } = await commitRoster(
+    'unit,name,phone,email\nB-5F-1,黃秀琴,0900000003,old@example.com',
+  );
+  expect(rows).toMatchObject([{ outcome: 'needsApproval', reasons: ['replacesEmail'] }]);
 });

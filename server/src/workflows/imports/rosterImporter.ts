@@ -1,10 +1,9 @@
 import {
   displayNameSchema,
   emailSchema,
-  formatPhoneNumber,
-  normalizeText,
   parseMobileNumber,
   type RowOutcome,
+  type RowReason,
 } from '@menkou/contract';
 import type { MemberActor } from '../../actor';
 import type { Context } from '../../context';
@@ -15,15 +14,16 @@ import {
 } from '../../features/households/households.repository';
 import { addHousehold, setVoter } from '../../features/households/households.service';
 import {
-  findMemberOfHome,
+  findOccupantByPhone,
   wasNumberRemoved,
   type MemberRow,
 } from '../../features/households/members.repository';
-import { addMember, changeMember } from '../../features/households/members.service';
+import { addMember, isSameName } from '../../features/households/members.service';
 import { getMember } from '../../features/households/memberViews.repository';
 import { createHomeMatcher } from '../../spreadsheets/homeCells';
 import { RowFault, type TableRow } from '../../spreadsheets/tableRow';
-import type { RowImporter, RowResult } from './rowImporter';
+import { updatePerson } from '../membership';
+import type { RowImporter } from './rowImporter';
 
 const YES_WORDS = ['是', '有', 'Y', 'YES', 'TRUE', '1', 'V', 'O', '○', '✓', '✔', '√'];
 const NO_WORDS = ['否', '無', 'N', 'NO', 'FALSE', '0', '-'];
@@ -45,13 +45,11 @@ function readPerson(row: TableRow) {
       text => emailSchema.safeParse(text).data ?? null,
       'invalidEmail',
     ),
+    isVoter: row.readOptional('voter', parseYesOrNo, 'invalidVoter') ?? false,
   };
 }
 
 type Person = ReturnType<typeof readPerson>;
-
-const isSameName = (a: string, b: string) =>
-  normalizeText(a).replace(/\s/g, '') === normalizeText(b).replace(/\s/g, '');
 
 export function createRosterImporter(context: Context, actor: MemberActor): RowImporter {
   const { db, gateways } = context;
@@ -86,8 +84,25 @@ export function createRosterImporter(context: Context, actor: MemberActor): RowI
     }
   }
 
-  function saveMember(
+  function listOverrides(
     person: Person,
+    household: HouseholdRow,
+    existing: MemberRow | undefined,
+  ): RowReason[] {
+    const overrides: (RowReason | false)[] = [
+      !existing?.active && wasNumberRemoved(db, actor.communityId, person.phone) && 'wasRemoved',
+      Boolean(existing?.email && person.email && existing.email !== person.email) &&
+        'replacesEmail',
+      person.isVoter &&
+        household.voterMemberId !== null &&
+        household.voterMemberId !== existing?.id &&
+        'replacesVoter',
+    ];
+    return overrides.filter(reason => reason !== false);
+  }
+
+  function saveMember(
+    { isVoter, ...person }: Person,
     householdId: string,
     existing: MemberRow | undefined,
   ): { id: string; outcome: RowOutcome } {
@@ -104,55 +119,34 @@ export function createRosterImporter(context: Context, actor: MemberActor): RowI
     }
     // A roster brings back a resident, never a former admin's role.
     const role = existing.active ? existing.role : 'resident';
-    changeMember(context, actor, existing, { ...person, email, role, active: true });
+    updatePerson(context, actor, existing, { ...person, email, role, active: true });
     return { id: existing.id, outcome: existing.active ? 'change' : 'add' };
   }
 
   return (row, isApproved) => {
     const household = findOrAddHousehold(row);
     const person = readPerson(row);
-    const isVoter = row.readOptional('voter', parseYesOrNo, 'invalidVoter') ?? false;
-    assertAgreesWithEarlierRows(person, isVoter ? household.id : null);
-
-    const existing = findMemberOfHome(db, household.id, person.phone);
-    const result: RowResult = {
+    assertAgreesWithEarlierRows(person, person.isVoter ? household.id : null);
+    const existing = findOccupantByPhone(db, household.occupancyId, person.phone);
+    const reasons = listOverrides(person, household, existing);
+    const heldBack = isApproved ? [] : [...reasons];
+    const summary = {
       home: household.home,
-      label: `${person.displayName} ${formatPhoneNumber(person.phone)}`,
-      outcome: 'needsApproval',
-      reasons: [],
+      label: `${person.displayName} ${row.getText('phone')}`,
+      reasons,
     };
-    if (!existing?.active && wasNumberRemoved(db, actor.communityId, person.phone)) {
-      result.reasons.push('wasRemoved');
-      if (!isApproved) {
-        return result;
-      }
+    if (heldBack.includes('wasRemoved') || heldBack.includes('replacesEmail')) {
+      return { ...summary, outcome: 'needsApproval' };
     }
-    const member = saveMember(person, household.id, existing);
-    result.outcome = member.outcome;
-    if (isVoter && household.voterMemberId !== member.id) {
-      applyVoter(result, household, member.id, isApproved);
+    const { id, outcome } = saveMember(person, household.id, existing);
+    const setsVoter = person.isVoter && household.voterMemberId !== id && heldBack.length === 0;
+    if (setsVoter) {
+      setVoter(context, actor, household, id);
     }
-    if (!gateways.sms && !getMember(context, actor.communityId, member.id).canReceiveCode) {
-      result.reasons.push('noCodeAddress');
+    if (!gateways.sms && !getMember(context, actor.communityId, id).canReceiveCode) {
+      reasons.push('noCodeAddress');
     }
-    return result;
+    const voterOutcome = heldBack.length > 0 ? 'needsApproval' : setsVoter && 'change';
+    return { ...summary, outcome: (outcome === 'unchanged' && voterOutcome) || outcome };
   };
-
-  function applyVoter(
-    result: RowResult,
-    household: HouseholdRow,
-    memberId: string,
-    isApproved: boolean,
-  ): void {
-    const isHeldBack = household.voterMemberId !== null && !isApproved;
-    if (household.voterMemberId !== null) {
-      result.reasons.push('replacesVoter');
-    }
-    if (!isHeldBack) {
-      setVoter(context, actor, household, memberId);
-    }
-    if (result.outcome === 'unchanged') {
-      result.outcome = isHeldBack ? 'needsApproval' : 'change';
-    }
-  }
 }

@@ -15,7 +15,14 @@ export const OUTCOME_TONES: Record<RowOutcome, Tone> = {
   unchanged: 'neutral',
 };
 
-const APPROVABLE_REASONS: RowReason[] = ['wasRemoved', 'replacesVoter', 'transactionReused'];
+const APPROVABLE_REASONS: RowReason[] = [
+  'wasRemoved',
+  'replacesVoter',
+  'replacesEmail',
+  'replacesReference',
+  'undoesCorrection',
+  'transactionReused',
+];
 
 interface ImportRowViewProps {
   row: ImportRow;

@@ -17,6 +17,7 @@ export function SettlementScreen({ payment }: ScreenProps<'Settlement'>) {
   const { t, formatMonth } = useFormatter();
   const { treasury } = useStores();
   const [householdId, setHouseholdId] = useState(payment.bill?.home.id ?? null);
+  const mayPayBill = payment.problem !== 'overpaid';
   const form = useServerForm({
     schema: treasuryEndpoints.settlePayment.input,
     defaultValues: { id: payment.id, note: '', billId: null },
@@ -49,10 +50,12 @@ export function SettlementScreen({ payment }: ScreenProps<'Settlement'>) {
         label={t('treasury.note')}
         hint={t('treasury.noteHint')}
       />
-      <Field label={t('office.home')}>
-        <HomePicker householdId={householdId} onChange={changeHome} />
-      </Field>
-      {householdId && (
+      {mayPayBill && (
+        <Field label={t('office.home')}>
+          <HomePicker householdId={householdId} onChange={changeHome} />
+        </Field>
+      )}
+      {mayPayBill && householdId && (
         <ResourceView resource={treasury.homeBills({ id: householdId })}>
           {({ items }) => (
             <ChoiceField

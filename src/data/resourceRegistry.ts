@@ -102,5 +102,3 @@ export function createResourceRegistry(cache: OfflineCache) {
     },
   };
 }
-
-export type ResourceRegistry = ReturnType<typeof createResourceRegistry>;

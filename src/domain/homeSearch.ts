@@ -24,15 +24,20 @@ export function createHomeSearch({ homes, buildings }: Pick<Directory, 'homes' |
       return [name, ['', joinParts(splitAddress(name)), ...streetPrefixes]];
     }),
   );
+  const units = [...new Set(homes.map(home => home.unit))];
+  const keysByUnit = new Map(units.map(unit => [unit, joinParts(splitAddress(unit))]));
   const entries = homes.map(home => {
     const floor = home.floor < 0 ? `B ${-home.floor}` : home.floor;
-    const floorAndUnit = `${floor} ${joinParts(splitAddress(home.unit))}`;
+    const floorAndUnit = `${floor} ${keysByUnit.get(home.unit)}`;
     const prefixes = prefixesByBuilding.get(home.building) ?? [''];
     return { home, keys: prefixes.map(prefix => prefix + floorAndUnit) };
   });
 
   return function searchHomes(query: string): Home[] {
     const wholeKey = joinParts(splitAddress(query));
+    if (wholeKey === '') {
+      return homes;
+    }
     const isLastPartComplete = /(\dF|[棟樓之號室\s-])$/i.test(query.normalize('NFKC'));
     const keyStart = isLastPartComplete ? wholeKey : wholeKey.trimEnd();
     const matches = entries.filter(({ keys }) => keys.some(key => key.startsWith(keyStart)));

@@ -1,6 +1,6 @@
 export type RingPermission = 'notifications' | 'microphone' | 'fullScreen' | 'battery';
 
-export interface PermissionControl {
+interface PermissionControl {
   isGranted(): Promise<boolean>;
   /** Shows the system's prompt or, if it will not be shown again, the setting. */
   request(): Promise<void>;

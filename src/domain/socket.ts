@@ -16,7 +16,7 @@ export interface RealtimeSocket {
   close(): void;
 }
 
-export interface SocketListener {
+interface SocketListener {
   onOpen(): void;
   /** `isUnauthorized` is true when the server refused the access token. */
   onClose(isUnauthorized: boolean): void;

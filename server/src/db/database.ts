@@ -6,6 +6,8 @@ import { applyMigrations, MIGRATIONS_DIRECTORY } from './migrate';
 import { prepareQuery, type Query } from './query';
 
 export const DATABASE_FILE_NAME = 'menkou.sqlite';
+/** Holds the pages that an import of 5,000 bills changes. */
+const PAGE_CACHE_KILOBYTES = 64_000;
 
 /** Plain SQL with named parameters. Each statement is prepared once. */
 export class Database {
@@ -21,6 +23,8 @@ export class Database {
     this.connection.pragma('journal_mode = WAL');
     this.connection.pragma('synchronous = FULL');
     this.connection.pragma('secure_delete = ON');
+    this.connection.pragma(`cache_size = -${PAGE_CACHE_KILOBYTES}`);
+    this.connection.pragma('temp_store = MEMORY');
   }
 
   /** Returns the number of changed rows. */

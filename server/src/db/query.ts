@@ -34,7 +34,9 @@ function encodeParameters(parameters: object): Record<string, unknown> {
 }
 
 export function prepareQuery(connection: Sqlite.Database, sql: string): Query {
-  const statement = connection.prepare<[object], unknown[]>(sql);
+  // SQLite plans a statement again on every run if a bare parameter is its LIMIT or could match
+  // a partial index. A unary plus prevents that, and leaves the value as it is.
+  const statement = connection.prepare<[object], unknown[]>(sql.replace(/@\w+/g, '+$&'));
   const columns = (statement.reader ? statement.raw().columns() : []).map(column => {
     const [name = '', type] = column.name.split(':');
     return { name, type };

@@ -5,7 +5,7 @@ export interface OutsideLine {
   sendTone(tone: string): void;
 }
 
-export interface LineListener {
+interface LineListener {
   onAnswer(): void;
   onAudio(rtpPacket: Buffer): void;
   onEnd(reason: 'hungUp' | 'busy' | 'lineFailed'): void;

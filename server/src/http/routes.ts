@@ -1,7 +1,7 @@
 import type { Endpoint, EndpointGroup, OutputOf, ParsedInputOf } from '@menkou/contract';
 import type { ActorFor } from '../actor';
 
-export interface RequestDetails {
+interface RequestDetails {
   clientAddress: string;
   /** The uploaded file. Empty unless the endpoint has `maxUploadBytes`. */
   file: Buffer;

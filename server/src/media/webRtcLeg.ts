@@ -207,7 +207,10 @@ export class WebRtcLeg implements Leg {
       this.silentSeconds += 1;
       this.sendVideoFeedback(track => track.requestBitrate(VIDEO_BITS_PER_SECOND));
     }
-    if ((this.silentSeconds ?? 0) > MAX_SILENT_SECONDS || this.peer.state() === 'failed') {
+    if (
+      (this.silentSeconds ?? 0) > MAX_SILENT_SECONDS ||
+      ['failed', 'closed'].includes(this.peer.state())
+    ) {
       this.options.onFailure();
     }
   }

@@ -2,6 +2,7 @@ import type { ServerEvents, Topic } from '@menkou/contract';
 import type { Socket } from 'socket.io';
 import { isStaff, type Actor } from '../actor';
 import type { Database } from '../db/database';
+import { createSendQueue } from './sendQueue';
 
 /** Browser tabs share one device, so a device may hold a few sockets. */
 const MAX_SOCKETS_PER_DEVICE = 10;
@@ -42,6 +43,7 @@ function listAudienceKeys(actor: Actor): string[] {
 export class Connections {
   private readonly devices = new Map<string, ConnectedDevice>();
   private readonly devicesByAudience = new Map<string, Set<ConnectedDevice>>();
+  private readonly enqueueSend = createSendQueue();
   private readonly db: Database;
 
   constructor(db: Database) {
@@ -94,12 +96,17 @@ export class Connections {
   ): void {
     this.db.runAfterCommit(() => {
       for (const device of this.listDevices(audience)) {
-        device.sockets.forEach(socket => socket.emit<string>(name, payload));
+        this.enqueueSend(() =>
+          device.sockets.forEach(socket => socket.emit<string>(name, payload)),
+        );
       }
     });
   }
 
-  /** Only the device's newest socket takes part in calls; older ones are told there is none. */
+  /**
+   * Bypasses the send queue. Only the device's newest socket takes part in calls; older ones are
+   * told there is none.
+   */
   emitCallState(deviceId: string, state: ServerEvents['callState']): void {
     const sockets = this.listSockets(deviceId);
     for (const socket of sockets) {

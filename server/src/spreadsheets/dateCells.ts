@@ -22,7 +22,7 @@ const MONTH_NAMES = [
 function buildDay(yearText = '', month: string | number = '', day = ''): string | null {
   const year = Number(yearText) + (/^0?\d{3}$/.test(yearText) ? ROC_YEAR_OFFSET : 0);
   const text = `${year}-${String(month).padStart(2, '0')}-${day.padStart(2, '0')}`;
-  return year < 2100 && daySchema.safeParse(text).success ? text : null;
+  return year >= 2000 && year < 2100 && daySchema.safeParse(text).success ? text : null;
 }
 
 /** Splits into numbers, without any time of day. An English month name is returned apart. */

@@ -30,5 +30,3 @@ export function createServices(client: HttpClient) {
     fallback: createService(client, contract.fallbackEndpoints),
   };
 }
-
-export type Services = ReturnType<typeof createServices>;

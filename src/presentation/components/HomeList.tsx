@@ -1,12 +1,12 @@
 import type { Directory, Home } from '@menkou/contract';
-import { FlashList } from '@shopify/flash-list';
-import { useMemo, type ReactElement } from 'react';
+import { memo, useDeferredValue, useMemo, type ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 import { joinDetails } from '../../i18n/formatter';
 import { space } from '../constants/theme';
 import { useHomeSearch } from '../hooks/useHomeSearch';
 import { useFormatter } from '../providers/contexts';
 import { Divider } from './Divider';
+import { List } from './List';
 import { ListRow, type ListRowProps } from './ListRow';
 import { StateMessage } from './StateMessage';
 import { Text } from './Text';
@@ -19,7 +19,14 @@ interface HomeListProps {
 }
 
 /** The homes that match `query`, under a heading for each building and floor. */
-export function HomeList({ directory, query, getRowProps, header }: HomeListProps) {
+export function HomeList(props: HomeListProps) {
+  // Deferred, so that a typed character is painted before the rows are.
+  return <MemoizedHomeRows {...useDeferredValue(props)} />;
+}
+
+const MemoizedHomeRows = memo(HomeRows);
+
+function HomeRows({ directory, query, getRowProps, header }: HomeListProps) {
   const { t, formatHome, formatBuilding, formatFloor } = useFormatter();
   const homes = useHomeSearch(directory, query);
   const idsWithoutApp = useMemo(() => new Set(directory.homeIdsWithoutApp), [directory]);
@@ -50,10 +57,9 @@ export function HomeList({ directory, query, getRowProps, header }: HomeListProp
   }
 
   return (
-    <FlashList
-      tabIndex={0}
+    <List
       data={homes}
-      keyExtractor={home => home.id}
+
       renderItem={({ item, index }) => renderHome(item, index)}
       ListHeaderComponent={header}
       ListEmptyComponent={
@@ -65,8 +71,6 @@ export function HomeList({ directory, query, getRowProps, header }: HomeListProp
           />
         ) : null
       }
-      maintainVisibleContentPosition={{ disabled: true }}
-      keyboardShouldPersistTaps="handled"
     />
   );
 }

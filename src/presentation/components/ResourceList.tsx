@@ -1,4 +1,3 @@
-import { FlashList } from '@shopify/flash-list';
 import { useState, type ReactElement } from 'react';
 import type { Resource } from '../../data/resource';
 import { describeError } from '../../i18n/formatter';
@@ -7,6 +6,7 @@ import { useFormatter } from '../providers/contexts';
 import { Banner } from './Banner';
 import { Button } from './Button';
 import { Divider } from './Divider';
+import { List } from './List';
 import { LoadingState } from './LoadingState';
 import { Padded } from './Padded';
 import { StateMessage, type StateMessageProps } from './StateMessage';
@@ -26,7 +26,7 @@ export function ResourceList<Item extends { id: string }>({
   header,
 }: ResourceListProps<Item>) {
   const { t } = useFormatter();
-  const { data, error, isLoading } = useResource(resource);
+  const { data, error, isRetrying } = useResource(resource);
   const [isPulled, setIsPulled] = useState(false);
 
   async function refreshOnPull(): Promise<void> {
@@ -44,16 +44,15 @@ export function ResourceList<Item extends { id: string }>({
               label={t('common.retry')}
               variant="plain"
               tone="danger"
-              isPending={isLoading}
+              isPending={isRetrying}
               onPress={resource.refresh}
             />
           </Banner>
         </Padded>
       )}
-      <FlashList
-        tabIndex={0}
+      <List
         data={data?.items}
-        keyExtractor={item => item.id}
+
         renderItem={({ item }) => renderRow(item)}
         ItemSeparatorComponent={Divider}
         ListHeaderComponent={header}
@@ -61,12 +60,10 @@ export function ResourceList<Item extends { id: string }>({
           data ? (
             <StateMessage {...empty} />
           ) : (
-            <LoadingState error={isLoading ? null : error} onRetry={resource.refresh} />
+            <LoadingState error={isRetrying ? null : error} onRetry={resource.refresh} />
           )
         }
-        // New rows arrive at the top and should be seen there.
-        maintainVisibleContentPosition={{ disabled: true }}
-        keyboardShouldPersistTaps="handled"
+
         onEndReached={resource.loadMore}
         refreshing={isPulled}
         onRefresh={refreshOnPull}

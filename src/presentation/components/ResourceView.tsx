@@ -9,9 +9,9 @@ interface ResourceViewProps<Data> {
 }
 
 export function ResourceView<Data>({ resource, children }: ResourceViewProps<Data>) {
-  const { data, error, isLoading } = useResource(resource);
+  const { data, error, isRetrying } = useResource(resource);
   return data === undefined ? (
-    <LoadingState error={isLoading ? null : error} onRetry={resource.refresh} />
+    <LoadingState error={isRetrying ? null : error} onRetry={resource.refresh} />
   ) : (
     children(data)
   );

@@ -1,8 +1,17 @@
 import { useEffect } from 'react';
 import { useStore } from 'zustand';
-import type { Resource, ResourceState } from '../../data/resource';
+import { useShallow } from 'zustand/react/shallow';
+import type { Resource } from '../../data/resource';
 
-export function useResource<Data>(resource: Resource<Data>): ResourceState<Data> {
+/** A refetch causes no render until its reply arrives, unless it retries a failure. */
+export function useResource<Data>(resource: Resource<Data>) {
   useEffect(() => resource.retain(), [resource]);
-  return useStore(resource.store);
+  return useStore(
+    resource.store,
+    useShallow(({ data, error, isLoading }) => ({
+      data,
+      error,
+      isRetrying: isLoading && error !== null,
+    })),
+  );
 }

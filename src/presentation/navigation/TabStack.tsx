@@ -5,6 +5,13 @@ import { SCREENS } from './screens';
 
 const Stack = createNativeStackNavigator();
 
+// Created once, so that navigating does not re-render the screens beneath.
+const STACK_SCREENS = Object.entries<ElementType>(SCREENS).map(([name, ScreenComponent]) => (
+  <Stack.Screen key={name} name={name}>
+    {({ route }) => <ScreenComponent {...route.params} />}
+  </Stack.Screen>
+));
+
 interface TabStackProps {
   root: TabRootName;
 }
@@ -13,11 +20,7 @@ interface TabStackProps {
 export function TabStack({ root }: TabStackProps) {
   return (
     <Stack.Navigator initialRouteName={root} screenOptions={{ headerShown: false }}>
-      {Object.entries<ElementType>(SCREENS).map(([name, ScreenComponent]) => (
-        <Stack.Screen key={name} name={name}>
-          {({ route }) => <ScreenComponent {...route.params} />}
-        </Stack.Screen>
-      ))}
+      {STACK_SCREENS}
     </Stack.Navigator>
   );
 }

@@ -1,8 +1,8 @@
-import { randomUUID } from 'node:crypto';
 import { DAY_MS, HOUR_MS, type attachmentEndpoints } from '@menkou/contract';
 import { getTimestamp } from '../../clock';
 import type { Context } from '../../context';
 import type { Routes } from '../../http/routes';
+import { createId } from '../../ids';
 import { createRateLimiter } from '../../rateLimiter';
 import { getReadableContent, insertAttachment } from './attachments.repository';
 import { encodePhoto, validatePdf } from './encoding';
@@ -22,7 +22,7 @@ export function createAttachmentRoutes({ db, clock }: Context): Routes<typeof at
         uploadLimiter.consume(memberId);
         const file = kind === 'pdf' ? validatePdf(request.file) : await encodePhoto(request.file);
         request.assertStillAuthorized();
-        const id = randomUUID();
+        const id = createId();
         insertAttachment(db, {
           ...file,
           id,

@@ -1,6 +1,6 @@
-import { randomUUID } from 'node:crypto';
 import type { AuditEntry, Page, PageInput } from '@menkou/contract';
 import type { Database } from '../../db/database';
+import { createId } from '../../ids';
 
 /** Who made a change. The CLI has no member. */
 export interface Author {
@@ -18,7 +18,7 @@ export function insertAuditEntry(
   db.run(
     `INSERT INTO audit_entries (id, community_id, actor_member_id, actor_name, action, subject, home, changes, at)
      VALUES (@id, @communityId, @memberId, @displayName, @action, @subject, @home, @changes, @at)`,
-    { ...entry, communityId, memberId, displayName, id: randomUUID() },
+    { ...entry, communityId, memberId, displayName, id: createId() },
   );
 }
 

@@ -39,11 +39,10 @@ export function createBillPresenter(
     const { bankBarcodes, statusChangedAt, isCorrected, ...bill } = record;
     const barcodes = bill.status === 'unpaid' ? selectBarcodes(record, settings) : null;
     const collectableUntil = barcodes && readLastDay(barcodes);
-    return {
-      ...bill,
+    return Object.assign(bill, {
       collectableUntil,
       barcodes: (collectableUntil ?? today) >= today ? barcodes : null,
-    };
+    });
   };
 }
 

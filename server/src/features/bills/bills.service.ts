@@ -1,4 +1,3 @@
-import { randomUUID } from 'node:crypto';
 import {
   addDays,
   addMonths,
@@ -12,6 +11,7 @@ import type { MemberActor } from '../../actor';
 import { getTimestamp } from '../../clock';
 import type { Context } from '../../context';
 import { mapConstraintError } from '../../db/sqliteErrors';
+import { createId } from '../../ids';
 import type { Author } from '../audit/audit.repository';
 import { listChanges, recordAudit } from '../audit/audit.service';
 import {
@@ -74,7 +74,7 @@ export function issueBill(
   const { db, connections } = context;
   const bill: BillRecord = {
     ...fields,
-    id: randomUUID(),
+    id: createId(),
     householdId: household.id,
     home: household.home,
     status: isPaid ? 'paid' : 'unpaid',

@@ -1,4 +1,3 @@
-import { randomUUID } from 'node:crypto';
 import {
   addDays,
   ApiError,
@@ -8,6 +7,7 @@ import {
 } from '@menkou/contract';
 import type { MemberActor } from '../../actor';
 import type { Context } from '../../context';
+import { createId } from '../../ids';
 import { listChanges, recordAudit } from '../audit/audit.service';
 import { listBillsByReference, type BillRecord } from './bills.repository';
 import { getBillWithStatus, setBillStatus } from './bills.service';
@@ -45,7 +45,7 @@ export function recordPayment(
   communityId: string,
   payment: Omit<PaymentRecord, 'id'>,
 ): string {
-  const id = randomUUID();
+  const id = createId();
   insertPayment(db, communityId, { ...payment, id });
   connections.publish('bills', { type: 'staff', id: communityId });
   return id;

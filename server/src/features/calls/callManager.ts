@@ -1,4 +1,3 @@
-import { randomUUID } from 'node:crypto';
 import {
   ApiError,
   MINUTE_MS,
@@ -8,6 +7,7 @@ import {
 } from '@menkou/contract';
 import type { Actor, MemberActor } from '../../actor';
 import type { Context } from '../../context';
+import { createId } from '../../ids';
 import type { MediaServer } from '../../media/media';
 import type { PresenceListener } from '../../realtime/commands';
 import { listPushDevices, sendPush } from '../inbox/push';
@@ -194,7 +194,7 @@ export class CallManager implements PresenceListener {
     { from, to, hooks = {} }: CallRequest,
   ): Call {
     const call: Call = {
-      id: randomUUID(),
+      id: createId(),
       communityId,
       from,
       to,

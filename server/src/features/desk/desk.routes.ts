@@ -1,8 +1,8 @@
-import { randomUUID } from 'node:crypto';
 import { toLocalDay, type deskEndpoints } from '@menkou/contract';
 import { getTimestamp } from '../../clock';
 import type { Context } from '../../context';
 import type { Routes } from '../../http/routes';
+import { createId } from '../../ids';
 import { getHousehold } from '../households/households.repository';
 import { sendMessage } from '../inbox/inbox.service';
 import { getParcel, listParcels, listWaitingParcels } from './parcels.repository';
@@ -25,7 +25,7 @@ export function createDeskRoutes(context: Context): Routes<typeof deskEndpoints>
     listVisitors: (filter, actor) => listVisitors(db, actor, filter),
     logVisitor({ householdId, name, purpose }, { communityId, timezone }) {
       const { occupancyId } = getHousehold(db, communityId, householdId);
-      const id = randomUUID();
+      const id = createId();
       const loggedAt = getTimestamp(clock);
       insertVisitor(db, {
         id,

@@ -1,4 +1,3 @@
-import { randomUUID } from 'node:crypto';
 import {
   ApiError,
   toLocalDay,
@@ -10,6 +9,7 @@ import type { MemberActor } from '../../actor';
 import { getTimestamp } from '../../clock';
 import type { Context } from '../../context';
 import type { Database } from '../../db/database';
+import { createId } from '../../ids';
 import { generateDigits } from '../../secrets';
 import { deleteAttachments, setAttachments } from '../attachments/attachments.repository';
 import { getHousehold } from '../households/households.repository';
@@ -77,7 +77,7 @@ export function logParcel(
 ): Parcel {
   const { db, clock } = context;
   const { communityId, timezone } = actor;
-  const id = randomUUID();
+  const id = createId();
   const address = getParcelAddress(db, communityId, input.householdId);
   const loggedAt = getTimestamp(clock);
   parcels.insertParcel(db, {

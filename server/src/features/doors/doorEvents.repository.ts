@@ -1,7 +1,7 @@
-import { randomUUID } from 'node:crypto';
 import type { DoorEvent, LogFilter, Page, UnlockOutcome } from '@menkou/contract';
 import type { MemberActor } from '../../actor';
 import type { Database } from '../../db/database';
+import { createId } from '../../ids';
 import { selectAttachmentId } from '../attachments/attachments.repository';
 import { buildLogCondition } from '../households/logCondition';
 
@@ -18,7 +18,7 @@ interface NewDoorEvent {
 }
 
 export function insertDoorEvent(db: Database, event: NewDoorEvent): string {
-  const id = randomUUID();
+  const id = createId();
   db.run(
     `INSERT INTO door_events (id, community_id, station_id, household_id, occupancy_id, type,
                               actor_member_id, actor_name, outcome, at, local_day)

@@ -1,6 +1,6 @@
-import { randomUUID } from 'node:crypto';
 import type { Relay } from '@menkou/contract';
 import type { Database } from '../../db/database';
+import { createId } from '../../ids';
 
 export interface StationRow {
   id: string;
@@ -23,7 +23,7 @@ export function getStation(db: Database, communityId: string, id: string): Stati
 }
 
 export function insertStation(db: Database, station: Omit<StationRow, 'id'>): string {
-  const id = randomUUID();
+  const id = createId();
   db.run(
     `INSERT INTO door_stations (id, community_id, label, has_video, relay)
      VALUES (@id, @communityId, @label, @hasVideo, @relay)`,

@@ -1,7 +1,7 @@
-import { randomUUID } from 'node:crypto';
 import { DAY_MS, VISITOR_PICTURE_DAYS } from '@menkou/contract';
 import { getTimestamp } from '../../clock';
 import type { Context } from '../../context';
+import { createId } from '../../ids';
 import { createKeyframeAssembler, wrapAsWebp } from '../../media/vp8';
 import { deleteAttachments, insertAttachment } from '../attachments/attachments.repository';
 import { encodePhoto } from '../attachments/encoding';
@@ -15,7 +15,7 @@ const RETAKE_DELAY_MS = 1500;
 export function createPictureTaker(context: Context, scope: DoorEventScope, ringEventId: string) {
   const { db, clock, connections, logger } = context;
   const addPacket = createKeyframeAssembler();
-  const id = randomUUID();
+  const id = createId();
   let stage: 'first' | 'waiting' | 'retake' | 'done' = 'first';
   let retakeAtMs = 0;
 

@@ -1,8 +1,8 @@
-import { randomUUID } from 'node:crypto';
 import { ApiError, toLocalPeriod, type GasStatus, type GasSubmission } from '@menkou/contract';
 import type { MemberActor, ResidentActor } from '../../actor';
 import { getTimestamp } from '../../clock';
 import type { Context } from '../../context';
+import { createId } from '../../ids';
 import { setAttachments } from '../attachments/attachments.repository';
 import { getHousehold } from '../households/households.repository';
 import { listLatestMeterValues, listOwnReadings, upsertReading } from './gas.repository';
@@ -51,7 +51,7 @@ export function saveGasReading(
   if (isMeterReplaced && !submission.isMeterReplaced) {
     throw new ApiError('readingLower');
   }
-  const id = latestValues.find(reading => reading.period === period)?.id ?? randomUUID();
+  const id = latestValues.find(reading => reading.period === period)?.id ?? createId();
   const usageTenths = previous && !isMeterReplaced ? tenths - previous.tenths : null;
   upsertReading(db, household, {
     id,

@@ -1,9 +1,9 @@
-import { randomUUID } from 'node:crypto';
 import type { Community, Directory } from '@menkou/contract';
 import type { Database } from '../../db/database';
+import { createId } from '../../ids';
 
 export function insertCommunity(db: Database, name: string): string {
-  const id = randomUUID();
+  const id = createId();
   db.run('INSERT INTO communities (id, name) VALUES (@id, @name)', { id, name });
   return id;
 }

@@ -1,6 +1,6 @@
-import { randomUUID } from 'node:crypto';
 import type { Home, HomeAddress } from '@menkou/contract';
 import type { Database } from '../../db/database';
+import { createId } from '../../ids';
 
 export interface HouseholdRow {
   id: string;
@@ -58,7 +58,7 @@ export function insertHousehold(
   address: HomeAddress,
   now: string,
 ): string {
-  const ids = { id: randomUUID(), occupancyId: randomUUID() };
+  const ids = { id: createId(), occupancyId: createId() };
   db.run(
     `INSERT INTO households (id, community_id, building, floor, unit, occupancy_id)
      VALUES (@id, @communityId, @building, @floor, @unit, @occupancyId)`,
@@ -74,7 +74,7 @@ export function listHouseholds(db: Database, communityId: string): HouseholdRow[
 
 /** Gives the home a new occupancy, so that none of its private records carry over. */
 export function startOccupancy(db: Database, id: string, now: string): string {
-  const occupancyId = randomUUID();
+  const occupancyId = createId();
   insertOccupancy(db, { occupancyId, id, now });
   db.run('UPDATE households SET occupancy_id = @occupancyId WHERE id = @id', { id, occupancyId });
   return occupancyId;

@@ -1,6 +1,6 @@
-import { randomUUID } from 'node:crypto';
 import type { MemberRole, Membership } from '@menkou/contract';
 import type { Database } from '../../db/database';
+import { createId } from '../../ids';
 
 export interface MemberRow {
   id: string;
@@ -47,7 +47,7 @@ export function listMemberships(db: Database, memberId: string): Membership[] {
 }
 
 export function insertMember(db: Database, member: Omit<MemberRow, 'id'>, now: string): string {
-  const id = randomUUID();
+  const id = createId();
   db.run(
     `INSERT INTO members (id, community_id, household_id, occupancy_id, phone, email,
                           display_name, role, active, created_at)

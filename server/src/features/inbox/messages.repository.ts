@@ -1,4 +1,3 @@
-import { randomUUID } from 'node:crypto';
 import type {
   Message,
   MessageContent,
@@ -9,6 +8,7 @@ import type {
 } from '@menkou/contract';
 import type { MemberActor } from '../../actor';
 import type { Database } from '../../db/database';
+import { createId } from '../../ids';
 
 /** A member reads what is sent to them, to their occupancy and, with a home, to all residents. */
 function getReaderParameters({ memberId, occupancyId, communityId }: MemberActor) {
@@ -67,7 +67,7 @@ export function insertMessage(
   db: Database,
   message: { audienceId: string; kind: MessageKind; content: MessageContent; now: string },
 ): string {
-  const id = randomUUID();
+  const id = createId();
   db.run(
     `INSERT INTO messages (id, audience_id, kind, content, created_at)
      VALUES (@id, @audienceId, @kind, @content, @now)`,

@@ -1,8 +1,8 @@
-import { randomUUID } from 'node:crypto';
 import type { issueEndpoints, IssueStatus, ParsedInputOf } from '@menkou/contract';
 import type { MemberActor, ResidentActor } from '../../actor';
 import { getTimestamp } from '../../clock';
 import type { Context } from '../../context';
+import { createId } from '../../ids';
 import { setAttachments } from '../attachments/attachments.repository';
 import { listStaffIds } from '../households/members.repository';
 import { sendMessage, type MessageAudience } from '../inbox/inbox.service';
@@ -43,7 +43,7 @@ export function createIssue(
   actor: ResidentActor,
   { category, text, photoIds }: ParsedInputOf<typeof issueEndpoints.createIssue>,
 ): string {
-  const id = randomUUID();
+  const id = createId();
   issues.insertIssue(context.db, actor, {
     id,
     category,
@@ -64,7 +64,7 @@ export function replyToIssue(context: Context, actor: MemberActor, id: string, t
   const { db, clock } = context;
   const isFromCommittee = issues.getVisibleIssue(db, actor, id).occupancyId !== actor.occupancyId;
   issues.insertReply(db, id, actor.memberId, {
-    id: randomUUID(),
+    id: createId(),
     isFromCommittee,
     text,
     at: getTimestamp(clock),

@@ -1,4 +1,3 @@
-import { randomUUID } from 'node:crypto';
 import {
   toLocalDay,
   type AdSlot,
@@ -8,6 +7,7 @@ import {
 import type { MemberActor } from '../../actor';
 import type { Context } from '../../context';
 import type { Routes } from '../../http/routes';
+import { createId } from '../../ids';
 import { deleteAttachments, setAttachments } from '../attachments/attachments.repository';
 import * as nearby from './nearby.repository';
 
@@ -54,7 +54,7 @@ export function createNearbyRoutes(context: Context): Routes<typeof nearbyEndpoi
       };
     },
     getMerchant: ({ id }, actor) => getMerchant(actor, id),
-    createMerchant: (fields, actor) => saveMerchant(actor, randomUUID(), fields),
+    createMerchant: (fields, actor) => saveMerchant(actor, createId(), fields),
     updateMerchant: ({ id, ...fields }, actor) =>
       saveMerchant(actor, getMerchant(actor, id).id, fields),
     deleteMerchant({ id }, actor) {
@@ -64,7 +64,7 @@ export function createNearbyRoutes(context: Context): Routes<typeof nearbyEndpoi
       publishChange(actor);
     },
     listAds: (page, actor) => nearby.listAds(db, actor.communityId, page),
-    createAd: (fields, actor) => saveAd(actor, { ...fields, id: randomUUID() }),
+    createAd: (fields, actor) => saveAd(actor, { ...fields, id: createId() }),
     updateAd: (ad, actor) =>
       saveAd(actor, { ...nearby.getAd(db, actor.communityId, ad.id), ...ad }),
     deleteAd({ id }, actor) {

@@ -1,9 +1,9 @@
-import { randomUUID } from 'node:crypto';
 import type { Notice, noticeEndpoints, ParsedInputOf } from '@menkou/contract';
 import type { MemberActor } from '../../actor';
 import { getTimestamp } from '../../clock';
 import type { Context } from '../../context';
 import type { Routes } from '../../http/routes';
+import { createId } from '../../ids';
 import { deleteAttachments, setAttachments } from '../attachments/attachments.repository';
 import { sendNotification } from '../inbox/inbox.service';
 import * as notices from './notices.repository';
@@ -34,7 +34,7 @@ export function createNoticeRoutes(context: Context): Routes<typeof noticeEndpoi
       connections.publish('notices', { type: 'member', id: actor.memberId });
     },
     publishNotice(fields, actor) {
-      const notice = saveNotice(actor, { ...fields, id: randomUUID() });
+      const notice = saveNotice(actor, { ...fields, id: createId() });
       sendNotification(
         context,
         { type: 'residents', id: actor.communityId },

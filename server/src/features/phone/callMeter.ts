@@ -1,8 +1,8 @@
-import { randomUUID } from 'node:crypto';
 import { MINUTE_MS, SECOND_MS, type PhoneQuote } from '@menkou/contract';
 import type { MemberActor } from '../../actor';
 import { getTimestamp } from '../../clock';
 import type { Context } from '../../context';
+import { createId } from '../../ids';
 import { addLedgerEntry, getPhoneBalance } from './ledger';
 import { insertPhoneCall, updateCallSeconds } from './phoneCalls.repository';
 
@@ -14,7 +14,7 @@ export type CallMeter = ReturnType<typeof createCallMeter>;
  */
 export function createCallMeter(context: Context, caller: MemberActor, quote: PhoneQuote) {
   const { db, clock, connections } = context;
-  const id = randomUUID();
+  const id = createId();
   let minuteCount = 0;
   insertPhoneCall(db, { ...quote, id, memberId: caller.memberId, at: getTimestamp(clock) });
 

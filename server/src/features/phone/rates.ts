@@ -1,7 +1,7 @@
-import { randomUUID } from 'node:crypto';
 import { ApiError, normalizeText, type PhoneQuote, type PhoneRate } from '@menkou/contract';
 import { parsePhoneNumberFromString } from 'libphonenumber-js/max';
 import type { Database } from '../../db/database';
+import { createId } from '../../ids';
 
 export function listPhoneRates(db: Database, communityId: string): PhoneRate[] {
   return db.selectAll(
@@ -19,7 +19,7 @@ export function upsertPhoneRate(
   db.run(
     `REPLACE INTO phone_rates (id, community_id, prefix, destination, cents_per_min)
      VALUES (@id, @communityId, @prefix, @destination, @centsPerMin)`,
-    { ...rate, communityId, id: randomUUID() },
+    { ...rate, communityId, id: createId() },
   );
 }
 

@@ -25,7 +25,7 @@ export function findPendingTopUp(
   return topUp ?? null;
 }
 
-export function findTopUpByReference(db: Database, communityId: string, reference: string) {
+function findTopUpByReference(db: Database, communityId: string, reference: string) {
   return db.selectFirst<{ seq: number; communityId: string; memberId: string }>(
     `SELECT seq, community_id AS communityId, member_id AS memberId FROM top_ups
      WHERE community_id = @communityId AND ltrim(reference, '0') = ltrim(@reference, '0')`,

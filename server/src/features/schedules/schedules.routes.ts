@@ -1,7 +1,7 @@
-import { randomUUID } from 'node:crypto';
 import type { scheduleEndpoints } from '@menkou/contract';
 import type { Context } from '../../context';
 import type { Routes } from '../../http/routes';
+import { createId } from '../../ids';
 import { deleteSchedule, getSchedule, listSchedules } from './schedules.repository';
 import { saveSchedule } from './schedules.service';
 
@@ -9,8 +9,7 @@ export function createScheduleRoutes(context: Context): Routes<typeof scheduleEn
   const { db, connections } = context;
   return {
     listSchedules: (_input, actor) => ({ items: listSchedules(db, actor.communityId) }),
-    createSchedule: (fields, actor) =>
-      saveSchedule(context, actor, { ...fields, id: randomUUID() }),
+    createSchedule: (fields, actor) => saveSchedule(context, actor, { ...fields, id: createId() }),
     updateSchedule: (input, actor) =>
       saveSchedule(context, actor, { ...getSchedule(db, actor.communityId, input.id), ...input }),
     deleteSchedule({ id }, { communityId }) {

@@ -1,11 +1,17 @@
 import { webcrypto } from 'node:crypto';
-import { ApiError, MINUTE_MS } from '@menkou/contract';
+import { ApiError, MINUTE_MS, SECOND_MS } from '@menkou/contract';
 import { jwtVerify, SignJWT } from 'jose';
 import type { Authenticator } from '../../actor';
 import type { Context } from '../../context';
 import { findActor } from './devices.repository';
 
 export const ACCESS_TOKEN_LIFETIME_MS = 15 * MINUTE_MS;
+const MAX_CACHED_TOKEN_COUNT = 20_000;
+
+interface TokenClaims {
+  deviceId: string;
+  expiresAtMs: number;
+}
 
 export function signAccessToken({ clock, secretKey }: Context, deviceId: string): Promise<string> {
   return new SignJWT()
@@ -24,17 +30,28 @@ export function createAuthenticator({ db, clock, secretKey }: Context): Authenti
     ['verify'],
   );
 
+  // Checking a signature costs a quarter of a simple request. The session itself is never cached.
+  const claimsByToken = new Map<string, TokenClaims>();
+
+  async function verifySignature(accessToken: string): Promise<TokenClaims> {
+    const { payload } = await jwtVerify(accessToken, await verificationKey, {
+      algorithms: ['HS256'],
+      currentDate: new Date(clock.now()),
+    }).catch(() => {
+      throw new ApiError('signInRequired');
+    });
+    const claims = { deviceId: String(payload.sub), expiresAtMs: Number(payload.exp) * SECOND_MS };
+    if (claimsByToken.size >= MAX_CACHED_TOKEN_COUNT) {
+      claimsByToken.clear();
+    }
+    claimsByToken.set(accessToken, claims);
+    return claims;
+  }
+
   return {
     async verifyAccessToken(accessToken) {
-      try {
-        const { payload } = await jwtVerify(accessToken, await verificationKey, {
-          algorithms: ['HS256'],
-          currentDate: new Date(clock.now()),
-        });
-        return { deviceId: String(payload.sub) };
-      } catch {
-        throw new ApiError('signInRequired');
-      }
+      const claims = claimsByToken.get(accessToken);
+      return claims && clock.now() < claims.expiresAtMs ? claims : verifySignature(accessToken);
     },
     getActor(deviceId) {
       const actor = findActor(db, deviceId);

@@ -1,7 +1,7 @@
-import { randomUUID } from 'node:crypto';
 import type { Device, DeviceDescription, Identity } from '@menkou/contract';
 import type { Actor } from '../../actor';
 import type { Database } from '../../db/database';
+import { createId } from '../../ids';
 
 export type DeviceOwner =
   { memberId: string; stationId: null } | { memberId: null; stationId: string };
@@ -35,7 +35,7 @@ export function insertDevice(
   refreshHash: string,
   now: string,
 ): string {
-  const id = randomUUID();
+  const id = createId();
   db.run(
     `INSERT INTO devices (id, member_id, station_id, name, platform, refresh_hash, last_seen_at)
      VALUES (@id, @memberId, @stationId, @deviceName, @platform, @refreshHash, @now)`,
@@ -103,7 +103,7 @@ export function ensurePushToken(db: Database, id: string): { pushToken: string }
   return db.selectOne(
     `UPDATE devices SET push_token = coalesce(push_token, @newToken) WHERE id = @id
      RETURNING push_token AS pushToken`,
-    { id, newToken: randomUUID() },
+    { id, newToken: createId() },
   );
 }
 

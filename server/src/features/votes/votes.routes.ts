@@ -1,4 +1,3 @@
-import { randomUUID } from 'node:crypto';
 import {
   ApiError,
   toLocalTime,
@@ -9,6 +8,7 @@ import {
 import { getTimestamp } from '../../clock';
 import type { Context } from '../../context';
 import type { Routes } from '../../http/routes';
+import { createId } from '../../ids';
 import { createCsvFile } from '../../spreadsheets/csv';
 import { createReminderSender } from '../inbox/reminders';
 import { deleteVote, listHomesWithoutBallot, listVotes } from './votes.repository';
@@ -50,7 +50,7 @@ export function createVoteRoutes(context: Context): Routes<typeof voteEndpoints>
     },
     getVote: ({ id }, actor) => getVote(context, actor, id),
     castBallot: ({ id, choice }, actor) => castBallot(context, actor, id, choice),
-    createVote: (fields, actor) => saveVote(context, actor, randomUUID(), fields),
+    createVote: (fields, actor) => saveVote(context, actor, createId(), fields),
     updateVote: ({ id, ...changes }, actor) => changeVote(context, actor, id, changes),
     deleteVote({ id }, actor) {
       if (getVote(context, actor, id).status !== 'draft') {

@@ -82,5 +82,3 @@ export function attachMediaPeer(device: ApiDevice) {
     isOpen: (kind: MediaKind) => tracks.get(kind)?.isOpen() === true,
   };
 }
-
-export type MediaPeer = ReturnType<typeof attachMediaPeer>;

@@ -38,9 +38,10 @@ async function captureVariant(
     webApp: createWebApp('server/dist/web'),
   });
   try {
-    await runTour(browser, server, stops, { locale, viewport: VIEWPORTS[size] }, (page, { name }) =>
-      captureThemes(page, `${directory}/${name}`),
-    );
+    await runTour(browser, server, stops, {
+      contextOptions: { locale, viewport: VIEWPORTS[size] },
+      visitStop: (page, { name }) => captureThemes(page, `${directory}/${name}`),
+    });
     console.log(`screenshots/${directory}: ${stops.length} screens`);
   } finally {
     await server.stop();

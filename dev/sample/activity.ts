@@ -1,5 +1,6 @@
 import { addDays, DAY_MS, HOUR_MS, toInstant, toLocalDay } from '@menkou/contract';
 import { listGasEvents, listIssueEvents, listVoteEvents } from './committeeEvents';
+import { SAMPLE_BUILDINGS } from './community';
 import { listDeskEvents, listNoticeEvents } from './everydayEvents';
 import { listIntercomEvents } from './intercomEvents';
 import type { LoginName } from './logins';
@@ -35,18 +36,24 @@ async function signInActors(server: SampleServer): Promise<SampleActors> {
     admin: await connectDevice('admin'),
     panel: await (await server.pairPanel()).connect(),
     householdId,
-    otherHomes: (await resident.api.getDirectory({})).homes.filter(({ id }) => id !== householdId),
+    otherHomes: (await resident.api.getDirectory({})).homes.filter(
+      ({ id, building }) => id !== householdId && SAMPLE_BUILDINGS.includes(building),
+    ),
     getDay: dayOffset => addDays(today, dayOffset),
   };
 }
 
 /** Starts the sample server in the past and plays its history up to now, through the real API. */
-export async function startServerWithActivity(options: SampleServerOptions): Promise<SampleServer> {
+export async function startServerWithActivity(
+  options: SampleServerOptions,
+  addEarlierData?: (server: SampleServer) => void,
+): Promise<SampleServer> {
   const nowMs = Date.now();
   const server = await startSampleServer({
     ...options,
     startMs: nowMs - HISTORY_DAY_COUNT * DAY_MS,
   });
+  addEarlierData?.(server);
   const actors = await signInActors(server);
   const getEventMs = ({ dayOffset, time }: SampleEvent) =>
     dayOffset === 0 ? nowMs : Date.parse(toInstant(actors.getDay(dayOffset), time, TIME_ZONE));

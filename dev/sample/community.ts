@@ -30,7 +30,9 @@ const GIVEN_NAMES = [
   '麗華',
 ];
 
-const HOMES: HomeAddress[] = ['A', 'B'].flatMap(building =>
+export const SAMPLE_BUILDINGS = ['A', 'B'];
+
+const HOMES: HomeAddress[] = SAMPLE_BUILDINGS.flatMap(building =>
   Array.from({ length: 44 }, (_value, index) => ({
     building,
     floor: 2 + Math.floor(index / 4),

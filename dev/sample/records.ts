@@ -56,9 +56,10 @@ const getFirstId = ({ items }: { items: { id: string }[] }) => items[0]?.id ?? '
 
 async function createMoneyRecords({ api }: ApiDevice, householdId: string, period: string) {
   const fields = { householdId, period, amount: 1000, dueDate: getLastDayOfMonth(period) };
-  const paidBill = await api.createBill({ ...fields, item: MARKERS.admins, reference: '77' });
+  const reference = householdId.slice(-12);
+  const paidBill = await api.createBill({ ...fields, item: MARKERS.admins, reference });
   const file = createUpload(
-    `reference,amount paid,paid on\n77,1000,${period}-01\n77,1000,${period}-02`,
+    `reference,amount paid,paid on\n${reference},1000,${period}-01\n${reference},1000,${period}-02`,
   );
   await api.importFile({ kind: 'payments', commit: true }, { file });
   return {

@@ -38,5 +38,3 @@ export function createManualClock(startMs = Date.now()) {
     countTimers: () => timers.size,
   };
 }
-
-export type ManualClock = ReturnType<typeof createManualClock>;

@@ -55,13 +55,16 @@ export type MerchantFields = z.output<typeof merchantFieldsSchema>;
 export const adScreenSchema = z.enum(['home', 'nearby']);
 
 const adFieldsSchema = z.object({
-  merchantId: idSchema,
+  merchantId: idSchema.nullable().default(null),
   imageId: idSchema,
   screen: adScreenSchema,
   activeUntil: daySchema,
 });
 
-export const adSlotSchema = adFieldsSchema.extend({ id: idSchema, merchantName: z.string() });
+export const adSlotSchema = adFieldsSchema.extend({
+  id: idSchema,
+  merchantName: z.string().nullable(),
+});
 export type AdSlot = z.infer<typeof adSlotSchema>;
 
 export const nearbyEndpoints = {

@@ -36,10 +36,9 @@ export const nearby = {
   ad: ['Ad', '廣告'],
   ads: ['Ads', '廣告'],
   noAds: ['No ads yet', '還沒有廣告'],
-  noAdsHint: [
-    'Add a merchant in Nearby first, then its ad here.',
-    '請先在「附近商家」新增商家，再到這裡新增廣告。',
-  ],
+  noAdsHint: ['Ads appear on Home and in Nearby.', '廣告會顯示在首頁與「附近商家」。'],
+  adMerchantHint: ['Tapping the ad opens this merchant.', '住戶點選廣告後，會看到這個商家的資訊。'],
+  noMerchant: ['None', '不指定'],
   addAd: ['Add an ad', '新增廣告'],
   deleteAd: ['Delete this ad', '刪除這則廣告'],
   shownOn: ['Shown on', '顯示位置'],

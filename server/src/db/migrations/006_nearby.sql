@@ -16,7 +16,7 @@ CREATE TABLE ad_slots (
   seq INTEGER PRIMARY KEY,
   id TEXT NOT NULL UNIQUE,
   community_id TEXT NOT NULL REFERENCES communities (id),
-  merchant_id TEXT NOT NULL REFERENCES merchants (id),
+  merchant_id TEXT REFERENCES merchants (id),
   screen TEXT NOT NULL CHECK (screen IN ('home', 'nearby')),
   active_until TEXT NOT NULL
 ) STRICT;

@@ -16,7 +16,7 @@ const SELECT_MERCHANTS = `
 const SELECT_ADS = `
   a.id, a.merchant_id AS merchantId, m.name AS merchantName, ${selectAttachmentId('a.id')} AS imageId,
   a.screen, a.active_until AS activeUntil
-  FROM ad_slots a JOIN merchants m ON m.id = a.merchant_id WHERE a.community_id = @communityId`;
+  FROM ad_slots a LEFT JOIN merchants m ON m.id = a.merchant_id WHERE a.community_id = @communityId`;
 
 export function listMerchants(db: Database, scope: NearbyScope): Merchant[] {
   return db.selectAll(SELECT_MERCHANTS, scope);

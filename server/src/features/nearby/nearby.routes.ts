@@ -34,7 +34,7 @@ export function createNearbyRoutes(context: Context): Routes<typeof nearbyEndpoi
   function saveAd(actor: MemberActor, ad: Omit<AdSlot, 'merchantName'>) {
     nearby.upsertAd(db, actor.communityId, {
       ...ad,
-      merchantId: getMerchant(actor, ad.merchantId).id,
+      merchantId: ad.merchantId && getMerchant(actor, ad.merchantId).id,
     });
     setAttachments(db, actor, [ad.imageId], {
       recordId: ad.id,

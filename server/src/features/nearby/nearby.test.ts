@@ -27,3 +27,10 @@ test("a promotion and an ad last until the end of their last day in the communit
   server.clock.advanceBy(SECOND_MS);
   expect(await admin.api.listMerchants({})).toMatchObject({ items: [{ promo: null }], ad: null });
 });
+
+test('an ad needs no merchant', async () => {
+  const admin = await server.signIn('admin');
+  const imageId = await uploadPicture(admin, drawParcel());
+  await admin.api.createAd({ imageId, screen: 'home', activeUntil: '2099-01-01' });
+  expect((await admin.api.getHomeOverview({})).ad).toMatchObject({ imageId, merchantId: null });
+});

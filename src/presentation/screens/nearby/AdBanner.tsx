@@ -18,24 +18,31 @@ export function AdBanner({ ad }: AdBannerProps) {
   return ad && ad.activeUntil >= getToday() ? <AdImage ad={ad} /> : null;
 }
 
-function AdImage({ ad }: { ad: AdSlot }) {
+function AdImage({ ad: { imageId, merchantId, merchantName } }: { ad: AdSlot }) {
   const { t } = useFormatter();
   const { navigate } = useScreenNavigation();
-  const { data } = useResource(useStores().attachments.file({ id: ad.imageId, thumbnail: false }));
+  const { data } = useResource(useStores().attachments.file({ id: imageId, thumbnail: false }));
   if (!data) {
     return null;
   }
-  return (
-    <Touchable
-      aria-label={`${t('nearby.ad')}: ${ad.merchantName}`}
-      onPress={() => navigate('Merchant', { id: ad.merchantId })}
-      style={styles.banner}
-    >
-      <Photo id={ad.imageId} label={ad.merchantName} />
+  const content = (
+    <>
+      <Photo id={imageId} label={merchantName ?? t('nearby.ad')} />
       <View style={styles.label}>
         <Pill tone="neutral" label={t('nearby.ad')} />
       </View>
+    </>
+  );
+  return merchantId ? (
+    <Touchable
+      aria-label={`${t('nearby.ad')}: ${merchantName}`}
+      onPress={() => navigate('Merchant', { id: merchantId })}
+      style={styles.banner}
+    >
+      {content}
     </Touchable>
+  ) : (
+    <View style={styles.banner}>{content}</View>
   );
 }
 

@@ -21,7 +21,11 @@ export function AdFormScreen({ ad }: ScreenProps<'AdForm'>) {
   const merchants = useResource(nearby.merchants({})).data?.items ?? [];
   const form = useServerForm({
     schema: formSchema,
-    defaultValues: ad ?? { screen: 'home', activeUntil: getLastDayOfMonth(getThisMonth()) },
+    defaultValues: ad ?? {
+      merchantId: null,
+      screen: 'home',
+      activeUntil: getLastDayOfMonth(getThisMonth()),
+    },
     async submit(values, options) {
       const [imageId = ''] = await attachments.uploadAll();
       return ad
@@ -38,13 +42,21 @@ export function AdFormScreen({ ad }: ScreenProps<'AdForm'>) {
     />
   );
   return (
-    <FormScreen title={t(ad ? 'nearby.ad' : 'nearby.addAd')} form={form} footer={deleteButton}>
+    <FormScreen
+      title={t(ad ? 'nearby.ad' : 'nearby.addAd')}
+      form={form}
+      attachments={attachments}
+      footer={deleteButton}
+    >
       <ChoiceField
         control={control}
         name="merchantId"
         label={t('nearby.merchant')}
-        hint={merchants.length === 0 ? t('nearby.noAdsHint') : undefined}
-        choices={merchants.map(({ id, name }) => ({ value: id, label: name }))}
+        hint={t('nearby.adMerchantHint')}
+        choices={[
+          { value: null, label: t('nearby.noMerchant') },
+          ...merchants.map(({ id, name }) => ({ value: id, label: name })),
+        ]}
       />
       <ChoiceField
         control={control}

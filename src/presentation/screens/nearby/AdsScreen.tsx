@@ -14,7 +14,7 @@ export function AdsScreen() {
   const renderRow = (ad: AdSlot) => (
     <ListRow
       icon="ad-units"
-      title={ad.merchantName}
+      title={ad.merchantName ?? t('nearby.ad')}
       subtitle={joinDetails(
         t(`${ad.screen}.title`),
         t('nearby.promoUntil', { day: formatDay(ad.activeUntil) }),

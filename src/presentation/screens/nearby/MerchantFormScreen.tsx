@@ -46,7 +46,13 @@ export function MerchantFormScreen({ merchant }: ScreenProps<'MerchantForm'>) {
       <TextField control={control} name="address" label={t('nearby.address')} />
       <TextField control={control} name="phone" label={t('nearby.phone')} inputMode="tel" />
       <TextField control={control} name="promo" label={t('nearby.promo')} />
-      <DateTimeField control={control} name="promoUntil" mode="date" label={t('nearby.lastDay')} />
+      <DateTimeField
+        control={control}
+        name="promoUntil"
+        isOptional
+        mode="date"
+        label={t('nearby.lastDay')}
+      />
     </FormScreen>
   );
 }

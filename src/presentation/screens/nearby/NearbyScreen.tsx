@@ -1,5 +1,4 @@
 import type { MerchantCategory } from '@menkou/contract';
-import { FlashList } from '@shopify/flash-list';
 import { useState } from 'react';
 import { searchMerchants, type NearbyMerchant } from '../../../domain/merchantSearch';
 import { joinDetails } from '../../../i18n/formatter';
@@ -8,6 +7,7 @@ import { Button } from '../../components/Button';
 import { Divider } from '../../components/Divider';
 import { FilterBar } from '../../components/FilterBar';
 import { IconButton } from '../../components/IconButton';
+import { List } from '../../components/List';
 import { ListDetailLayout, type RowLink } from '../../components/ListDetailLayout';
 import { ListRow } from '../../components/ListRow';
 import { Padded } from '../../components/Padded';
@@ -96,9 +96,8 @@ function MerchantResults({ filter, showsMap, getRowLink }: MerchantResultsProps)
             onSelect={id => getRowLink(id).onPress?.()}
           />
         ) : (
-          <FlashList
+          <List
             data={merchants}
-            keyExtractor={merchant => merchant.id}
             renderItem={({ item }) => <MerchantRow merchant={item} {...getRowLink(item.id)} />}
             ItemSeparatorComponent={Divider}
             ListHeaderComponent={
@@ -108,8 +107,6 @@ function MerchantResults({ filter, showsMap, getRowLink }: MerchantResultsProps)
               </Padded>
             }
             ListEmptyComponent={<StateMessage icon="storefront" title={t('nearby.empty')} />}
-            maintainVisibleContentPosition={{ disabled: true }}
-            keyboardShouldPersistTaps="handled"
           />
         );
       }}

@@ -64,3 +64,14 @@ test('an owner of two homes switches between them in Account', async ({ openApp,
   await getButton(page, /^B 5F-1/).click();
   await expect(getText(page, '晴川苑 · B 5F-1')).toBeVisible();
 });
+
+test('a covered list keeps its row heights, which its virtualisation depends on', async ({
+  openApp,
+}) => {
+  const page = await openApp('admin');
+  await openTab(page, 'Office');
+  await getButton(page, 'Homes').click();
+  await getButton(page, /^A 2F-1/).click();
+  await expect(getButton(page, 'Move out')).toBeVisible();
+  expect(await page.getByText('A 2F-2').evaluate(row => row.offsetHeight)).toBeGreaterThan(0);
+});

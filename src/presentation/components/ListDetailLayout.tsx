@@ -1,4 +1,4 @@
-import { Fragment, useState, type ReactNode } from 'react';
+import { useState, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useIsWide } from '../hooks/useIsWide';
 import { DetailPaneContext, useIsDetailPane, useScreenNavigation } from '../navigation/navigation';
@@ -15,6 +15,9 @@ interface ListDetailLayoutProps {
   /** `getRowLink` gives the props that make a row open its detail. */
   children(getRowLink: (id: string) => RowLink): ReactNode;
 }
+
+/** Spares a keyboard user from tabbing through the rest of the list. */
+const focusPane = (pane: View | null) => pane?.focus();
 
 /** On a wide screen the detail opens beside the list; on a phone it is pushed. */
 export function ListDetailLayout({ detailScreen, renderDetail, children }: ListDetailLayoutProps) {
@@ -37,7 +40,9 @@ export function ListDetailLayout({ detailScreen, renderDetail, children }: ListD
         <View style={styles.pane}>
           <DetailPaneContext value={() => setSelectedId(null)}>
             {selectedId ? (
-              <Fragment key={selectedId}>{renderDetail(selectedId)}</Fragment>
+              <View key={selectedId} ref={focusPane} tabIndex={-1} style={styles.pane}>
+                {renderDetail(selectedId)}
+              </View>
             ) : (
               <StateMessage icon="touch-app" title={t('common.selectItem')} />
             )}

@@ -8,11 +8,9 @@ import {
 } from '../../server/src/media/webRtcMediaServer';
 import { createTemporaryDirectory, removeDirectory } from '../support/temporaryDirectory';
 import { createAppPage, signInAs } from './appPage';
+import { collectConsoleErrors } from './pageChecks';
 
 export { expect };
-
-/** Chromium logs every refused or failed request; those are not faults in the app. */
-const NETWORK_LOG_PATTERN = /Failed to load resource|WebSocket connection to/;
 
 export const test = base.extend({
   webRtcThreads: [
@@ -44,12 +42,7 @@ export const test = base.extend({
       const device = await signInAs(server, login);
       const page = await createAppPage(browser, server.url, device?.initialTokens, options);
       pages.push(page);
-      page.on('pageerror', error => consoleErrors.push(error.stack));
-      page.on('console', message => {
-        if (message.type() === 'error' && !NETWORK_LOG_PATTERN.test(message.text())) {
-          consoleErrors.push(message.text());
-        }
-      });
+      collectConsoleErrors(page, consoleErrors);
       await page.goto('/app/');
       if (device) {
         const { deviceId } = await device.api.getIdentity({});

@@ -16,12 +16,15 @@ interface ResourceOptions {
   listedBy?: { endpoint: Endpoint };
 }
 
+interface RegistryEntry {
+  endpoint: Endpoint;
+  resource: Resource<unknown>;
+  isListed: boolean;
+}
+
 /** Creates and shares a session's resources, one for each endpoint and input. */
 export function createResourceRegistry(cache: OfflineCache) {
-  const entries = new Map<
-    string,
-    { endpoint: Endpoint; resource: Resource<unknown>; isListed: boolean }
-  >();
+  const entries = new Map<string, RegistryEntry>();
   let isDisposed = false;
 
   function findListedItem(listEndpoint: Endpoint, input: object): unknown {
@@ -76,24 +79,27 @@ export function createResourceRegistry(cache: OfflineCache) {
     };
   }
 
+  function invalidateEntry(key: string, { resource, isListed }: RegistryEntry): void {
+    resource.invalidate();
+    // Dropped, so that it next starts from its list's newer copy.
+    if (isListed && !resource.isRetained()) {
+      entries.delete(key);
+    }
+  }
+
   return {
     defineResource,
     invalidateTopic(topic: Topic): void {
-      for (const [key, { endpoint, resource, isListed }] of entries) {
-        if (!endpoint.topics?.includes(topic)) {
-          continue;
-        }
-        resource.invalidate();
-        // Dropped, so that it next starts from its list's newer copy.
-        if (isListed && !resource.isRetained()) {
-          entries.delete(key);
+      for (const [key, entry] of entries) {
+        if (entry.endpoint.topics?.includes(topic)) {
+          invalidateEntry(key, entry);
         }
       }
     },
     /** Also replaces requests in flight, which may be stuck on a network that has gone. */
     refreshAll(): void {
-      entries.forEach(({ resource }) =>
-        resource.isRetained() ? resource.refresh() : resource.invalidate(),
+      entries.forEach((entry, key) =>
+        entry.resource.isRetained() ? entry.resource.refresh() : invalidateEntry(key, entry),
       );
     },
     /** Stops late replies from being written to the device after sign-out. */

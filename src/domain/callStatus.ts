@@ -18,3 +18,8 @@ export function getAudioMode(call: CallSnapshot | null, isAnswering: boolean): C
   }
   return isIncomingRing(call) ? 'ringtone' : 'ringback';
 }
+
+/** An answered door call ended before the door was opened. */
+export function isVisitorWaiting({ peer, state, endReason }: CallSnapshot): boolean {
+  return peer.kind === 'station' && state === 'ended' && endReason !== 'doorOpened';
+}

@@ -14,7 +14,7 @@ test('pasted rows are read without their header and total', () => {
   });
 });
 
-test.each(['管理費', '管理費\t100\t200', '退款\t-300', '利息 12.5'])(
+test.each(['管理費', '管理費\t100\t200', '退款\t-300', '利息 12.5', '管理費合計 480000'])(
   'the line %j is named as faulty',
   line => {
     expect(parseReportLines(`車位 500\n${line}`, 'income').faultyLine).toBe(line);

@@ -14,19 +14,29 @@ function splitLine(line: string): string[] {
   return cells.map(cell => cell.trim()).filter(Boolean);
 }
 
+function isSumOfLastLines(amount: number | null, lines: ReportLine[]): boolean {
+  return lines.some((_line, index) => Math.abs(sumReportLines(lines.slice(index))) === amount);
+}
+
 /**
- * Reads one side of a report, a label and an amount on each line. Headers and totals are
- * skipped. `faultyLine` is the first line that cannot be read.
+ * Reads one side of a report, a label and an amount on each line. Headers, and totals of the
+ * lines above them, are skipped. `faultyLine` is the first line that cannot be read.
  */
 export function parseReportLines(
   text: string,
   side: 'income' | 'expense',
-): { lines: ReportLine[]; faultyLine?: string } {
+): { lines: ReportLine[]; faultyLine?: string; isUnmatchedTotal?: boolean } {
   const lines: ReportLine[] = [];
   for (const line of text.split(/[\r\n]+/).map(untrimmed => untrimmed.trim())) {
     const [label = '', amountText = '', ...extraCells] = splitLine(line);
-    if (line === '' || HEADER_LINE.test(line) || SUMMARY_LABEL.test(label)) {
+    if (line === '' || HEADER_LINE.test(line)) {
       continue;
+    }
+    if (SUMMARY_LABEL.test(label)) {
+      if (isSumOfLastLines(parseAmount(amountText), lines)) {
+        continue;
+      }
+      return { lines, faultyLine: line, isUnmatchedTotal: true };
     }
     const parsed = reportLineSchema.safeParse({ label, amount: parseAmount(amountText) }).data;
     if (!parsed || extraCells.length > 0 || lines.length >= MAX_REPORT_LINE_COUNT / 2) {

@@ -37,7 +37,8 @@ export const calls = {
   mute: ['Mute', '靜音'],
   speaker: ['Speaker', '擴音'],
   video: ['Live video of the visitor', '訪客即時影像'],
-  mediaBlocked: [
+  mediaBlocked: ['Sound cannot get through on this network.', '目前的網路無法傳送聲音。'],
+  doorMediaBlocked: [
     'Sound and video cannot get through on this network. Unlock still works.',
     '目前的網路無法傳送聲音與影像，仍可開門。',
   ],

@@ -5,7 +5,7 @@ export const doors = {
   events: ['Door events', '門禁紀錄'],
   noEvents: ['No door events yet', '還沒有門禁紀錄'],
   noEventsHint: ['Rings, answers and unlocks are listed here.', '按鈴、接聽與開門都會記錄在這裡。'],
-  online: ['Online', '連線中'],
+  online: ['Online', '已連線'],
   unlock: ['Unlock', '開門'],
   unlockName: ['Unlock {{name}}', '開啟{{name}}'],
   confirmTitle: ['Unlock {{name}}?', '要開啟{{name}}嗎？'],

@@ -20,5 +20,9 @@ export const notices = {
     'One item and its amount on each line. You can paste two columns from a spreadsheet.',
     '每行一個項目與金額，可直接從試算表貼上兩欄。',
   ],
+  unmatchedTotal: [
+    'This is not the total of the lines above it. Remove or rename it: {{line}}',
+    '這一行不等於上方各項的合計，請刪除或改名：{{line}}',
+  ],
   faultyLine: ['Cannot read: {{line}}', '無法辨識：{{line}}'],
 } satisfies Texts;

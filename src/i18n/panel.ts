@@ -7,6 +7,7 @@ export const panel = {
   mainBuilding: ['Main building', '本棟'],
   callGuard: ['Call the guard', '呼叫管理室'],
   talking: ['Please speak', '請說話'],
+  noSound: ['This panel cannot send sound', '門口機目前無法傳送聲音'],
   comeIn: ['Please come in', '請進'],
   outOfService: ['The intercom is not connected', '對講機目前無法連線'],
   phoneOffice: ['Please phone the office: {{phone}}', '請致電管理室：{{phone}}'],

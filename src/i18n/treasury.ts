@@ -15,8 +15,8 @@ export const treasury = {
   ],
   keepsReferences: ['Keep the references', '沿用銷帳編號'],
   keepsReferencesHint: [
-    'Only if your bank gives each home the same reference every month.',
-    '僅適用於每戶銷帳編號固定不變的情況。',
+    'Only if your bank gives each home the same reference every month. Otherwise these bills have no store barcode until you upload the bank’s bills.',
+    '僅適用於每戶銷帳編號固定不變的情況。若不沿用，上傳銀行帳單檔之前不會有超商條碼。',
   ],
   payments: ['Payments', '收款紀錄'],
   toSettle: ['To settle', '待處理'],

@@ -6,13 +6,17 @@ import {
   type DeviceCallState,
 } from '@menkou/contract';
 import { createStore } from 'zustand/vanilla';
-import { getAudioMode, isCallLive, isIncomingRing } from '../domain/callStatus';
+import { getAudioMode, isCallLive, isIncomingRing, isVisitorWaiting } from '../domain/callStatus';
 import { ignoreError } from '../domain/errors';
 import type { Platform } from '../domain/platform';
 import { CallMedia, type MediaState } from './callMedia';
 import type { Connection } from './connection';
 
 const ENDED_CALL_DISPLAY_MS = 1500;
+/** Long enough to finish an unlock after the visitor has hung up. */
+const WAITING_VISITOR_DISPLAY_MS = 15_000;
+/** A waiting call rings as soon as this one ends, with Decline where End was. */
+const DECLINE_GUARD_MS = 800;
 
 export interface CallControllerState extends DeviceCallState, MediaState {
   /** On this device's clock. Null until the call is answered. */
@@ -45,6 +49,7 @@ export class CallController {
   private reconnectTimer: ReturnType<typeof setTimeout> | undefined;
   /** A call that was ended here. If the server has not heard, it is told again on reconnect. */
   private leftCallId: string | null = null;
+  private activeCallEndedAtMs = 0;
 
   constructor(platform: Platform, connection: Connection, sendsVideo: () => boolean) {
     this.platform = platform;
@@ -101,6 +106,12 @@ export class CallController {
     this.clearCall();
   }
 
+  declineCall(): void {
+    if (Date.now() - this.activeCallEndedAtMs > DECLINE_GUARD_MS) {
+      this.endCall();
+    }
+  }
+
   setMuted(isMuted: boolean): void {
     this.media?.setMuted(isMuted);
     this.store.setState({ isMuted });
@@ -126,8 +137,9 @@ export class CallController {
     try {
       await sendCommand();
     } catch (error) {
-      if (!isCallLive(this.store.getState().call)) {
-        this.clearCall();
+      const { call } = this.store.getState();
+      if (!isCallLive(call)) {
+        this.clearCall(call);
       }
       throw error;
     }
@@ -165,6 +177,9 @@ export class CallController {
   }
 
   private clearCall(endedCall: CallSnapshot | null = null): void {
+    if (this.store.getState().call?.state === 'active') {
+      this.activeCallEndedAtMs = Date.now();
+    }
     clearTimeout(this.dismissTimer);
     clearTimeout(this.reconnectTimer);
     this.media?.close();
@@ -226,7 +241,7 @@ export class CallController {
     if (call.direction === 'incoming' || call.endReason === 'hungUp') {
       this.dismissTimer = setTimeout(
         () => this.store.setState({ call: null }),
-        ENDED_CALL_DISPLAY_MS,
+        isVisitorWaiting(call) ? WAITING_VISITOR_DISPLAY_MS : ENDED_CALL_DISPLAY_MS,
       );
     }
   }

@@ -60,6 +60,25 @@ describe('calls', () => {
     expect(platform.webRtc.openMicrophone).toHaveBeenCalledTimes(1);
   });
 
+  test('a tap meant for End does not decline the next caller', () => {
+    const { call } = app.store.getState().session;
+    const frozenTime = jest.spyOn(Date, 'now').mockReturnValue(Date.now());
+    socket.playEvents(createCallEvent({ state: 'active' }), createCallEvent({ id: 'call-2' }));
+    call.declineCall();
+    frozenTime.mockRestore();
+    expect(call.store.getState().call.id).toBe('call-2');
+  });
+
+  test('a failed Call again keeps the ended call, whose screen shows the error', async () => {
+    const { call } = app.store.getState().session;
+    socket.playEvents(
+      createCallEvent({ direction: 'outgoing', state: 'missed', endReason: 'noAnswer' }),
+    );
+    platform.webRtc.openMicrophone.mockRejectedValue(new Error('denied'));
+    await expectError(call.startCall({ kind: 'guard' }), 'microphoneDenied');
+    expect(call.store.getState().call.id).toBe('call-1');
+  });
+
   test('a door call is answered on the speaker', () => {
     socket.playEvents(createCallEvent());
     pressSystemButton('answer', 'call-1');

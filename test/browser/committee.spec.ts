@@ -125,3 +125,33 @@ test('retrying after a lost reply makes no duplicate', async ({ server, openApp 
   await expect(getText(page, 'Sent')).toBeVisible();
   expect((await (await server.signIn('admin')).api.listIssueQueue({})).items).toHaveLength(1);
 });
+
+test('leaving a typed gas reading asks first', async ({ openApp }) => {
+  const page = await openApp('resident');
+  await getButton(page, 'Gas reading').click();
+  await getInput(page, 'Meter reading').fill('12');
+  await getButton(page, 'Back').click();
+  await expect(getText(page, 'Discard what you typed?')).toBeVisible();
+});
+
+test('a reply goes to the issue of the notification that was tapped last', async ({
+  openApp,
+  server,
+}) => {
+  const page = await openApp('admin');
+  await page.evaluate(
+    'shown = []; Notification = class extends Notification { index = shown.push(this) }',
+  );
+  const { api } = await server.signIn('resident');
+  const texts = ['Leaking pipe', 'Loud music'];
+  const { id } = await api.createIssue({ category: 'water', text: texts[0] });
+  await api.createIssue({ category: 'noise', text: texts[1] });
+  await expect.poll(() => page.evaluate('shown.length')).toBe(2);
+  for (const index of [0, 1, 0]) {
+    await page.evaluate(`shown[${index}].onclick()`);
+    await expect(getText(page, texts[index])).toBeVisible();
+  }
+  await getInput(page, 'Reply').fill('A plumber is coming');
+  await getButton(page, 'Send').click();
+  await expect.poll(async () => (await api.getIssue({ id })).replies).toHaveLength(1);
+});

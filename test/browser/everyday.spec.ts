@@ -1,4 +1,4 @@
-import { ringHome } from '../support/calls';
+import { getHouseholdId, ringHome } from '../support/calls';
 import { WIDE_VIEWPORT } from './appPage';
 import {
   expect,
@@ -125,4 +125,16 @@ test("a call does not lose the guard's half-filled form", async ({ openApp, serv
   ).sendCommand('startCall', { target: { kind: 'guard' } });
   await pressButtons(guard, 'Answer', 'End');
   await expect(getInput(guard, 'Visitor’s name')).toHaveValue('Mr Chou');
+});
+
+test('parcels selected in two searches are handed over together', async ({ openApp, server }) => {
+  const householdId = await getHouseholdId(await server.signIn('resident'));
+  const { api } = await server.signIn('admin');
+  const guard = await openApp('guard', { viewport: WIDE_VIEWPORT });
+  for (const recipient of ['Amy', 'Ben']) {
+    await api.logParcel({ householdId, kind: 'parcel', recipient });
+    await getInput(guard, 'Code, unit or recipient').fill(recipient);
+    await guard.getByRole('checkbox', { name: recipient }).click();
+  }
+  await expect(getButton(guard, 'Hand over (2)')).toBeVisible();
 });

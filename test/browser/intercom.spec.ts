@@ -157,3 +157,14 @@ test('a test ring rings this device and echoes its microphone', async ({ openApp
   await getButton(page, 'Answer').click();
   await expectSound(page);
 });
+
+test('a resident can still unlock after the visitor hangs up', async ({ openApp, server }) => {
+  const [panel, resident] = await Promise.all([openApp('panel'), openApp('resident')]);
+  await ringSampleHome(panel);
+  await pressButtons(resident, 'Answer');
+  await pressButtons(panel, 'End');
+  await expect(getText(resident, 'Call ended')).toBeVisible();
+  await pressButtons(resident, 'Unlock');
+  await confirmDialog(resident, 'Unlock');
+  await expect.poll(() => server.relay.requestTimesMs).toHaveLength(1);
+});

@@ -135,3 +135,11 @@ test('with no gateway the dialer says so and offers no top-up', async ({ server,
   await expect(getText(page, 'This community has no outside line')).toBeVisible();
   await expect(getButton(page, 'Top up')).toHaveCount(0);
 });
+
+test("a new bill's due date follows its period", async ({ openApp }) => {
+  const page = await openApp('admin');
+  await page.clock.setFixedTime('2027-01-15T00:00:00Z');
+  await openTab(page, 'Office');
+  await pressButtons(page, 'Fees', 'Add a bill', 'Next month');
+  await expect(page.getByLabel('Due date')).toHaveValue('2027-02-28');
+});

@@ -4,6 +4,7 @@ import { useResource } from '../hooks/useResource';
 import { useFormatter, useStores } from '../providers/contexts';
 import { ChoicePills } from './ChoicePills';
 import { PickerButton } from './PickerButton';
+import { ResourceView } from './ResourceView';
 import { SearchInput } from './SearchInput';
 import { Column } from './Stack';
 import { Text } from './Text';
@@ -19,7 +20,8 @@ interface HomePickerProps {
 /** Type part of an address, then tap a suggestion. Enter takes the only match. */
 export function HomePicker({ householdId, autoFocus, onChange }: HomePickerProps) {
   const { t, formatHome } = useFormatter();
-  const { data: directory } = useResource(useStores().intercom.directory({}));
+  const resource = useStores().intercom.directory({});
+  const { data: directory } = useResource(resource);
   const [query, setQuery] = useState('');
   const matches = useHomeSearch(directory, query);
   const selectedHome = directory?.homes.find(({ id }) => id === householdId);
@@ -61,9 +63,13 @@ export function HomePicker({ householdId, autoFocus, onChange }: HomePickerProps
         />
       )}
       {query !== '' && choices.length === 0 && (
-        <Text variant="caption" tone="quiet">
-          {t('calls.noMatch')}
-        </Text>
+        <ResourceView resource={resource}>
+          {() => (
+            <Text variant="caption" tone="quiet">
+              {t('calls.noMatch')}
+            </Text>
+          )}
+        </ResourceView>
       )}
     </Column>
   );

@@ -12,13 +12,11 @@ import { Text } from './Text';
 interface SheetProps {
   title: string;
   onClose(): void;
-  /** The content is a list that scrolls itself, in a sheet of fixed height. */
-  hasList?: boolean;
   children: ReactNode;
 }
 
 /** A bottom sheet on a phone, and a centred dialog on a wide screen. */
-export function Sheet({ title, onClose, hasList, children }: SheetProps) {
+export function Sheet({ title, onClose, children }: SheetProps) {
   const { t } = useFormatter();
   const palette = usePalette();
   const insets = useSafeAreaInsets();
@@ -38,7 +36,7 @@ export function Sheet({ title, onClose, hasList, children }: SheetProps) {
           style={[
             styles.sheet,
             isWide && styles.wideSheet,
-            hasList && styles.listSheet,
+
             { backgroundColor: palette.card, paddingBottom: insets.bottom },
           ]}
         >
@@ -50,13 +48,10 @@ export function Sheet({ title, onClose, hasList, children }: SheetProps) {
             </Column>
             <IconButton icon="close" label={t('common.close')} onPress={onClose} />
           </Row>
-          {hasList ? (
-            children
-          ) : (
-            <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={styles.content}>
-              {children}
-            </ScrollView>
-          )}
+
+          <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={styles.content}>
+            {children}
+          </ScrollView>
         </View>
       </KeyboardAvoidingView>
     </AppModal>
@@ -75,7 +70,7 @@ const styles = StyleSheet.create({
     borderTopRightRadius: corner.sheet,
   },
   wideSheet: { borderRadius: corner.sheet, marginBottom: space.lg },
-  listSheet: { height: 620 },
+
   header: { paddingLeft: space.lg, paddingRight: space.sm, paddingTop: space.sm },
   content: { padding: space.lg, paddingTop: space.sm, gap: space.md },
 });

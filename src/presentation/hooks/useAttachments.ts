@@ -74,7 +74,15 @@ export function useAttachments(maxCount: number, saved?: Attachment | null) {
     setNotice('');
   }
 
-  return { drafts, notice, freeCount: maxCount - drafts.length, addFiles, keepDrafts, uploadAll };
+  return {
+    drafts,
+    notice,
+    hasNewFiles: drafts.some(draft => draft.file),
+    freeCount: maxCount - drafts.length,
+    addFiles,
+    keepDrafts,
+    uploadAll,
+  };
 }
 
 export type AttachmentDrafts = ReturnType<typeof useAttachments>;

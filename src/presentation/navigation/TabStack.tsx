@@ -8,7 +8,8 @@ const Stack = createNativeStackNavigator();
 // Created once, so that navigating does not re-render the screens beneath.
 const STACK_SCREENS = Object.entries<ElementType>(SCREENS).map(([name, ScreenComponent]) => (
   <Stack.Screen key={name} name={name}>
-    {({ route }) => <ScreenComponent {...route.params} />}
+    {/* Keyed, so that a form never outlives the record that it was opened for. */}
+    {({ route }) => <ScreenComponent key={JSON.stringify(route.params)} {...route.params} />}
   </Stack.Screen>
 ));
 

@@ -65,7 +65,7 @@ export type ScreenParams = {
   Bills: { home?: Home };
   Bill: ById;
   BillForm: { period: string; bill?: Bill };
-  BillReason: { billId: string; action: 'reopenBill' | 'voidBill' };
+  BillReason: { bill: Bill; action: 'reopenBill' | 'voidBill' };
   Treasury: undefined;
   CopyBills: { period: string };
   Payments: undefined;

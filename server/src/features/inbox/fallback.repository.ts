@@ -7,7 +7,7 @@ import type { RateLimit } from '../../rateLimiter';
 
 const IS_OPTED_IN = 'm.id NOT IN (SELECT member_id FROM fallback_opt_outs)';
 const IS_SMS_ON = 'm.community_id IN (SELECT community_id FROM sms_fallback_communities)';
-const CHANNEL = `CASE WHEN @hasMail AND m.email IS NOT NULL THEN 'email' WHEN @hasSms AND ${IS_SMS_ON} THEN 'sms' END`;
+const SELECT_CHANNEL = `CASE WHEN @hasMail AND m.email IS NOT NULL THEN 'email' WHEN @hasSms AND ${IS_SMS_ON} THEN 'sms' END`;
 
 const describeGateways = ({ mail, sms }: Gateways) => ({
   hasMail: Boolean(mail),
@@ -16,7 +16,7 @@ const describeGateways = ({ mail, sms }: Gateways) => ({
 
 export function getFallbackSettings({ db, gateways }: Context, memberId: string) {
   return db.selectOne<{ isOn: boolean; isSmsOn: boolean; channel: 'email' | 'sms' | null }>(
-    `SELECT ${IS_OPTED_IN} AS "isOn:boolean", ${IS_SMS_ON} AS "isSmsOn:boolean", ${CHANNEL} AS channel
+    `SELECT ${IS_OPTED_IN} AS "isOn:boolean", ${IS_SMS_ON} AS "isSmsOn:boolean", ${SELECT_CHANNEL} AS channel
      FROM members m WHERE m.id = @memberId`,
     { ...describeGateways(gateways), memberId },
   );
@@ -50,7 +50,7 @@ export function insertDeliveries(
   db.run(
     `INSERT INTO fallback_deliveries (message_id, member_id, created_at)
      SELECT @messageId, m.id, @now FROM members m
-     WHERE m.occupancy_id = @occupancyId AND m.active = 1 AND ${CHANNEL} IS NOT NULL AND ${IS_OPTED_IN}
+     WHERE m.occupancy_id = @occupancyId AND m.active = 1 AND ${SELECT_CHANNEL} IS NOT NULL AND ${IS_OPTED_IN}
        AND (SELECT count(*) FROM fallback_deliveries WHERE member_id = m.id AND created_at > @since) < @maxCount`,
     {
       ...describeGateways(gateways),
@@ -88,7 +88,7 @@ export function claimDeliveries({ db, gateways }: Context, maxCount: number): Fa
     { seqs },
   );
   return db.selectAll(
-    `SELECT ${CHANNEL} AS channel, m.email, m.phone, c.name AS communityName,
+    `SELECT ${SELECT_CHANNEL} AS channel, m.email, m.phone, c.name AS communityName,
             h.home_json AS "home:json", message.content AS "content:json"
      FROM fallback_deliveries d JOIN messages message ON message.id = d.message_id
      JOIN members m ON m.id = d.member_id AND m.active = 1 AND m.occupancy_id = message.audience_id

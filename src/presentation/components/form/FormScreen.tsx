@@ -1,5 +1,6 @@
-import { usePreventRemove } from '@react-navigation/native';
 import { useEffect, type ReactNode } from 'react';
+import type { AttachmentDrafts } from '../../hooks/useAttachments';
+import { useDiscardGuard } from '../../hooks/useDiscardGuard';
 import { useOfflineReason } from '../../hooks/useOfflineReason';
 import type { Submission } from '../../hooks/useServerForm';
 import { useScreenNavigation } from '../../navigation/navigation';
@@ -12,6 +13,7 @@ import { SubmitButton } from './SubmitButton';
 interface FormScreenProps {
   title: string;
   form: Submission;
+  attachments?: AttachmentDrafts;
   submitLabel?: string;
   successText?: string;
   /** Shown below the submit button. */
@@ -23,6 +25,7 @@ interface FormScreenProps {
 export function FormScreen({
   title,
   form,
+  attachments,
   submitLabel,
   successText,
   footer,
@@ -30,21 +33,10 @@ export function FormScreen({
 }: FormScreenProps) {
   const { t } = useFormatter();
   const navigation = useScreenNavigation();
-  const { askConfirmation, showToast } = useFeedback();
+  const { showToast } = useFeedback();
   const savedText = form.isSaved && (successText ?? t('common.saved'));
 
-  usePreventRemove(form.isDirty && !form.isSaved, async ({ data }) => {
-    if (
-      await askConfirmation({
-        title: t('common.discardTitle'),
-        confirmLabel: t('common.discard'),
-        cancelLabel: t('common.keepEditing'),
-        isDestructive: true,
-      })
-    ) {
-      navigation.dispatch(data.action);
-    }
-  });
+  useDiscardGuard((attachments?.hasNewFiles || form.isDirty) && !form.isSaved);
 
   useEffect(() => {
     if (savedText) {

@@ -26,11 +26,19 @@ export function BillFormScreen({ period, bill }: ScreenProps<'BillForm'>) {
       bill ? bills.correctBill({ ...values, id: bill.id }) : bills.createBill(values, options),
   });
   const { control } = form;
+
+  function changePeriod(nextPeriod: string): void {
+    if (!bill && form.getValues('dueDate') === getLastDayOfMonth(form.getValues('period'))) {
+      form.setValue('dueDate', getLastDayOfMonth(nextPeriod));
+    }
+    form.setValue('period', nextPeriod, { shouldDirty: true });
+  }
+
   return (
     <FormScreen title={t(bill ? 'bills.correct' : 'bills.add')} form={form}>
       {!bill && <HomeField control={control} name="householdId" />}
       <CustomField control={control} name="period" label={t('bills.period')}>
-        {(value, onChange) => <PeriodStepper period={value} onChange={onChange} />}
+        {value => <PeriodStepper period={value} onChange={changePeriod} />}
       </CustomField>
       <TextField control={control} name="item" label={t('bills.item')} />
       <TextField control={control} name="amount" label={t('bills.amount')} inputMode="numeric" />

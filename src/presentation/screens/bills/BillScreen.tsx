@@ -49,7 +49,7 @@ function BillActions({ bill }: { bill: Bill }) {
           variant="plain"
           tone="danger"
           label={t(`bills.${action}`)}
-          onPress={() => navigate('BillReason', { billId: id, action })}
+          onPress={() => navigate('BillReason', { bill, action })}
         />
       )}
     </>

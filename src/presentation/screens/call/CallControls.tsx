@@ -39,7 +39,12 @@ export function CallControls({ call }: CallControlsProps) {
   if (isIncomingRing(call) && !isAnswering) {
     return (
       <>
-        <CallControl icon="call-end" tone="danger" label={t('calls.decline')} onPress={endCall} />
+        <CallControl
+          icon="call-end"
+          tone="danger"
+          label={t('calls.decline')}
+          onPress={() => controller.declineCall()}
+        />
         <CallControl
           icon="call"
           tone="good"

@@ -1,9 +1,17 @@
 import type { CallSnapshot } from '@menkou/contract';
 import { useEffect } from 'react';
-import { BackHandler, Keyboard, Platform, StatusBar, StyleSheet, View } from 'react-native';
+import {
+  BackHandler,
+  Keyboard,
+  Platform,
+  ScrollView,
+  StatusBar,
+  StyleSheet,
+  View,
+} from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useStore } from 'zustand';
-import { isCallLive } from '../../../domain/callStatus';
+import { isCallLive, isVisitorWaiting } from '../../../domain/callStatus';
 import { Banner } from '../../components/Banner';
 import { Button } from '../../components/Button';
 import { IconCircle } from '../../components/IconCircle';
@@ -48,26 +56,32 @@ function CallScreen({ call }: { call: CallSnapshot }) {
       style={[StyleSheet.absoluteFill, styles.screen]}
     >
       {video && <VideoView source={video} label={t('calls.video')} />}
-      <Column gap="xs" style={[styles.bar, backdrop, { paddingTop: insets.top + space.lg }]}>
-        <Text variant="display" role="heading" isCentered>
-          {formatParty(peer)}
-        </Text>
-        {peer.kind === 'station' && peer.requestedHome && (
-          <Text variant="title" isCentered>
-            {t('calls.requestedHome', { home: formatHome(peer.requestedHome) })}
+      <ScrollView tabIndex={0} contentContainerStyle={styles.scrolledContent}>
+        <Column gap="xs" style={[styles.bar, backdrop, { paddingTop: insets.top + space.lg }]}>
+          <Text variant="display" role="heading" isCentered>
+            {formatParty(peer)}
           </Text>
-        )}
-        <CallStatusText call={call} />
-      </Column>
-      <View style={styles.middle}>
-        {!video && !hasKeypad && <IconCircle icon={PARTY_ICONS[peer.kind]} size="huge" />}
-      </View>
-      <View style={[styles.bar, backdrop, { paddingBottom: insets.bottom + space.lg }]}>
-        <Column gap="lg" style={styles.controls}>
+          {peer.kind === 'station' && peer.requestedHome && (
+            <Text variant="title" isCentered>
+              {t('calls.requestedHome', { home: formatHome(peer.requestedHome) })}
+            </Text>
+          )}
+          <CallStatusText call={call} />
+        </Column>
+        <View style={styles.middle}>
+          {!video && !hasKeypad && <IconCircle icon={PARTY_ICONS[peer.kind]} size="huge" />}
+        </View>
+        <Column style={[styles.bar, styles.controls]}>
           <CallNotices />
           {hasKeypad && call.isLastMinute && <Banner tone="warning" text={t('phone.lastMinute')} />}
           {hasKeypad && <ToneKeypad />}
-          {peer.kind === 'station' && isCallLive(call) && <UnlockButton {...peer} />}
+        </Column>
+      </ScrollView>
+      <View style={[styles.bar, backdrop, { paddingBottom: insets.bottom + space.lg }]}>
+        <Column gap="lg" style={styles.controls}>
+          {peer.kind === 'station' && (isCallLive(call) || isVisitorWaiting(call)) && (
+            <UnlockButton {...peer} />
+          )}
           <Row align="flex-start">
             <CallControls call={call} />
           </Row>
@@ -103,6 +117,7 @@ const styles = StyleSheet.create({
   screen: { backgroundColor: darkPalette.page },
   bar: { padding: space.md },
   overVideo: { backgroundColor: darkPalette.scrim },
-  middle: { flex: 1, alignItems: 'center', justifyContent: 'center', overflow: 'hidden' },
+  scrolledContent: { flexGrow: 1 },
+  middle: { flexGrow: 1, alignItems: 'center', justifyContent: 'center' },
   controls: { width: '100%', maxWidth: 420, alignSelf: 'center' },
 });

@@ -10,9 +10,10 @@ import { getParcelPill, PARCEL_STYLES } from './parcelStyles';
 
 interface ParcelDetailsProps {
   parcel: Parcel;
+  codeHint?: string;
 }
 
-export function ParcelDetails({ parcel }: ParcelDetailsProps) {
+export function ParcelDetails({ parcel, codeHint }: ParcelDetailsProps) {
   const formatter = useFormatter();
   const { t, formatHome, formatInstant } = formatter;
   const rows = [
@@ -37,11 +38,7 @@ export function ParcelDetails({ parcel }: ParcelDetailsProps) {
         pill={getParcelPill(formatter, parcel)}
       >
         {parcel.status === 'waiting' && (
-          <Figure
-            label={t('desk.pickupCode')}
-            value={parcel.pickupCode}
-            hint={t('desk.pickupHint')}
-          />
+          <Figure label={t('desk.pickupCode')} value={parcel.pickupCode} hint={codeHint} />
         )}
       </DetailHeader>
       <RowGroup>

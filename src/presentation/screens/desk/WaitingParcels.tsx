@@ -35,25 +35,34 @@ export function WaitingParcels() {
   const { navigate } = useScreenNavigation();
   const { showToast } = useFeedback();
   const [query, setQuery] = useState('');
-  const [selectedIds, setSelectedIds] = useState<string[]>([]);
-  const [handover, setHandover] = useState<Parcel[] | null>(null);
+  // Whole parcels, so that a selection can span several searches.
+  const [selectedParcels, setSelectedParcels] = useState<Parcel[]>([]);
+  const [isHandoverOpen, setIsHandoverOpen] = useState(false);
   const searchedText = useDebouncedValue(query.trim());
   const resource = useParcelSearch(searchedText);
   const parcels = useResource(resource).data?.items ?? [];
-  const selectedParcels = parcels.filter(parcel => selectedIds.includes(parcel.id));
+  const findSelected = ({ id }: Parcel) => selectedParcels.find(parcel => parcel.id === id);
+
+  /** Drops the selected parcels that are not in view, which could not be deselected otherwise. */
+  function cancelHandover(): void {
+    setIsHandoverOpen(false);
+    setSelectedParcels(parcels.filter(findSelected));
+  }
 
   function finishHandover(): void {
     showToast(t('desk.handedOver'));
-    setHandover(null);
-    setSelectedIds([]);
+    setIsHandoverOpen(false);
+    setSelectedParcels([]);
     setQuery('');
   }
 
   const renderRow = (parcel: Parcel) => (
     <ListRow
       {...getParcelRowProps(formatter, parcel)}
-      isChecked={selectedIds.includes(parcel.id)}
-      onPress={() => setSelectedIds(toggleItem(selectedIds, parcel.id))}
+      isChecked={findSelected(parcel) !== undefined}
+      onPress={() =>
+        setSelectedParcels(toggleItem(selectedParcels, findSelected(parcel) ?? parcel))
+      }
       accessory={
         <IconButton
           icon="more-vert"
@@ -82,7 +91,7 @@ export function WaitingParcels() {
               variant="plain"
               label={t('desk.selectAll')}
               isDisabled={parcels.length === 0}
-              onPress={() => setSelectedIds(parcels.map(parcel => parcel.id))}
+              onPress={() => setSelectedParcels(parcels)}
             />
           )}
           <Column fills>
@@ -94,17 +103,13 @@ export function WaitingParcels() {
                   : t('desk.selectFirst')
               }
               isDisabled={selectedParcels.length === 0}
-              onPress={() => setHandover(selectedParcels)}
+              onPress={() => setIsHandoverOpen(true)}
             />
           </Column>
         </Row>
       </Toolbar>
-      {handover && (
-        <HandoverSheet
-          parcels={handover}
-          onClose={() => setHandover(null)}
-          onDone={finishHandover}
-        />
+      {isHandoverOpen && (
+        <HandoverSheet parcels={selectedParcels} onClose={cancelHandover} onDone={finishHandover} />
       )}
     </>
   );

@@ -5,6 +5,7 @@ import { AttachmentField } from '../../components/form/AttachmentField';
 import { SubmitButton } from '../../components/form/SubmitButton';
 import { TextField } from '../../components/form/TextField';
 import { useAttachments } from '../../hooks/useAttachments';
+import { useDiscardGuard } from '../../hooks/useDiscardGuard';
 import { useOfflineReason } from '../../hooks/useOfflineReason';
 import { useServerForm } from '../../hooks/useServerForm';
 import { useFormatter, useStores } from '../../providers/contexts';
@@ -54,6 +55,7 @@ export function GasForm({ period, reading, householdId, onSaved }: GasFormProps)
     },
     onSuccess: onSaved,
   });
+  useDiscardGuard((form.isDirty || attachments.hasNewFiles) && !form.isSubmitting && !form.isSaved);
 
   return (
     <Card>

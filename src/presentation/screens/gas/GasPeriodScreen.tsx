@@ -23,6 +23,7 @@ export function GasPeriodScreen() {
   const [period, setPeriod] = useState(getThisMonth);
   const [missing, setMissing] = useState(true);
   const counts = useResource(gas.period({ period })).data;
+  const isEditable = period === getThisMonth() || (missing && period < getThisMonth());
   const choices = [
     { value: true, label: `${t('gas.missing')} ${counts?.missingCount ?? ''}` },
     { value: false, label: `${t('gas.submitted')} ${counts?.submittedCount ?? ''}` },
@@ -33,9 +34,11 @@ export function GasPeriodScreen() {
       title={formatHome(home)}
       subtitle={reading ? describeUsage(formatter, reading) : undefined}
       value={reading?.value.toFixed(1)}
-      endIcon="edit"
       accessory={reading?.photoId && <PhotoButton id={reading.photoId} size="small" />}
-      onPress={() => navigate('GasEntry', { period, home: { ...home, reading } })}
+      {...(isEditable && {
+        endIcon: 'edit',
+        onPress: () => navigate('GasEntry', { period, home: { ...home, reading } }),
+      })}
     />
   );
 

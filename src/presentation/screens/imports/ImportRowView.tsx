@@ -27,14 +27,16 @@ const APPROVABLE_REASONS: RowReason[] = [
 interface ImportRowViewProps {
   row: ImportRow;
   pending: PendingImport;
+  isRefreshing: boolean;
   onChange(pending: PendingImport): void;
 }
 
-export function ImportRowView({ row, pending, onChange }: ImportRowViewProps) {
+export function ImportRowView({ row, pending, isRefreshing, onChange }: ImportRowViewProps) {
   const { t, formatHome } = useFormatter();
   const { rowNumber, cell, reasons, outcome } = row;
   const isApprovable = reasons.some(reason => APPROVABLE_REASONS.includes(reason));
   const checkbox = isApprovable && {
+    isDisabled: isRefreshing,
     isChecked: pending.approvedRows.includes(rowNumber),
     onPress: () =>
       onChange({ ...pending, approvedRows: toggleItem(pending.approvedRows, rowNumber) }),

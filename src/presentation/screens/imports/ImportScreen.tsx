@@ -74,7 +74,12 @@ export function ImportScreen({ kind }: ScreenProps<'Import'>) {
         data={pending.preview.rows}
         keyExtractor={row => String(row.rowNumber)}
         renderItem={({ item }) => (
-          <ImportRowView row={item} pending={pending} onChange={changeChoices} />
+          <ImportRowView
+            row={item}
+            pending={pending}
+            isRefreshing={isPending}
+            onChange={changeChoices}
+          />
         )}
         ItemSeparatorComponent={Divider}
         ListHeaderComponent={header}

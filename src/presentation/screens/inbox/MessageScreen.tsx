@@ -46,7 +46,7 @@ function MessageDetail({ message }: { message: Message }) {
   const formatter = useFormatter();
   const { content, createdAt } = message;
   if (content.type === 'parcel') {
-    return <ParcelDetails parcel={content.parcel} />;
+    return <ParcelDetails parcel={content.parcel} codeHint={formatter.t('desk.pickupHint')} />;
   }
   const isPictureKept = Date.now() - Date.parse(createdAt) < VISITOR_PICTURE_DAYS * DAY_MS;
   const { title, body } = getMessageText(formatter, content);

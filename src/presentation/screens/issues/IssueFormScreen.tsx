@@ -23,6 +23,7 @@ export function IssueFormScreen() {
     <FormScreen
       title={t('issues.report')}
       form={form}
+      attachments={attachments}
       submitLabel={t('common.send')}
       successText={t('common.sent')}
     >

@@ -11,6 +11,7 @@ import { PhotoButton } from '../../components/PhotoButton';
 import { Column, Row } from '../../components/Stack';
 import { Text } from '../../components/Text';
 import { space } from '../../constants/theme';
+import { useDiscardGuard } from '../../hooks/useDiscardGuard';
 import { useOfflineReason } from '../../hooks/useOfflineReason';
 import { useServerForm } from '../../hooks/useServerForm';
 import type { ScreenProps } from '../../navigation/screenParams';
@@ -44,6 +45,7 @@ function ReplyForm({ issue: { id, status } }: { issue: Issue }) {
     submit: issues.replyToIssue,
     onSuccess: (): void => form.reset(),
   });
+  useDiscardGuard(form.isDirty);
   return (
     <Card>
       <TextField

@@ -61,6 +61,7 @@ export function NoticeFormScreen({ kind, notice }: ScreenProps<'NoticeForm'>) {
     <FormScreen
       title={t(notice ? 'common.edit' : 'notices.write')}
       form={form}
+      attachments={attachments}
       submitLabel={t(notice ? 'common.save' : 'notices.publish')}
       footer={
         <Button
@@ -75,8 +76,9 @@ export function NoticeFormScreen({ kind, notice }: ScreenProps<'NoticeForm'>) {
       <TextField control={control} name="title" label={t('common.title')} />
       <TextField control={control} name="body" label={t('common.body')} multiline />
       {SIDES.map(side => {
-        const line = parseReportLines(values[side], side).faultyLine;
-        const hint = line ? t('notices.faultyLine', { line }) : t('notices.linesHint');
+        const { faultyLine: line, isUnmatchedTotal } = parseReportLines(values[side], side);
+        const faultKey = isUnmatchedTotal ? 'notices.unmatchedTotal' : 'notices.faultyLine';
+        const hint = line ? t(faultKey, { line }) : t('notices.linesHint');
         return (
           (values.kind === 'report' || line !== undefined) && (
             <TextField

@@ -1,6 +1,10 @@
 import { SECOND_MS, type CallSnapshot } from '@menkou/contract';
 import { useEffect } from 'react';
+import { useStore } from 'zustand';
+import { joinDetails } from '../../../i18n/formatter';
+import { Banner } from '../../components/Banner';
 import { useAction } from '../../hooks/useAction';
+import { useIdentity } from '../../hooks/useIdentity';
 import { useFormatter, useSession } from '../../providers/contexts';
 import { PanelKey } from './PanelKey';
 import { PanelMessage } from './PanelMessage';
@@ -14,6 +18,11 @@ interface PanelCallProps {
 export function PanelCall({ call: { peer, state, endReason, reachability } }: PanelCallProps) {
   const { t, formatParty } = useFormatter();
   const controller = useSession().call;
+  const isSoundless = useStore(
+    controller.store,
+    media => media.isMicrophoneDenied || media.isMediaBlocked,
+  );
+  const { officePhone } = useIdentity().community;
   const subtitle = formatParty(peer);
   const endCall = () => controller.endCall();
   const { runAction } = useAction();
@@ -60,6 +69,16 @@ export function PanelCall({ call: { peer, state, endReason, reachability } }: Pa
       title={isActive ? t('panel.talking') : ringingText}
       subtitle={subtitle}
     >
+      {isSoundless && (
+        <Banner
+          tone="warning"
+          icon="mic-off"
+          text={joinDetails(
+            t('panel.noSound'),
+            officePhone && t('panel.phoneOffice', { phone: officePhone }),
+          )}
+        />
+      )}
       {guardKey}
       <PanelKey
         tone="danger"

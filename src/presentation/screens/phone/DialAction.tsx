@@ -1,7 +1,10 @@
-import { formatCents, isEmergencyNumber, type PhoneAccount } from '@menkou/contract';
+import { formatCents, isEmergencyNumber } from '@menkou/contract';
+import { hasErrorCode } from '../../../domain/errors';
 import { describeError, joinDetails } from '../../../i18n/formatter';
 import { Banner } from '../../components/Banner';
 import { Button, type ButtonProps } from '../../components/Button';
+import { LoadingState } from '../../components/LoadingState';
+import { ResourceView } from '../../components/ResourceView';
 import { Text } from '../../components/Text';
 import { useOfflineReason } from '../../hooks/useOfflineReason';
 import { usePlaceCall } from '../../hooks/usePlaceCall';
@@ -14,7 +17,6 @@ const MIN_QUOTED_LENGTH = 8;
 
 interface DialActionProps {
   number: string;
-  account: PhoneAccount | undefined;
 }
 
 function CallButton(props: Pick<ButtonProps, 'onPress' | 'disabledReason' | 'isPending'>) {
@@ -22,12 +24,20 @@ function CallButton(props: Pick<ButtonProps, 'onPress' | 'disabledReason' | 'isP
   return <Button {...props} icon="call" tone="good" label={t('phone.call')} />;
 }
 
+function DisabledCallButton({ reason }: { reason: string }) {
+  return <CallButton disabledReason={reason} onPress={() => {}} />;
+}
+
 /** Shows the rate, and offers the call only when the balance covers a minute of it. */
 function QuotedCall({ number, balance }: { number: string; balance: number }) {
   const { t } = useFormatter();
   const { navigate } = useScreenNavigation();
   const placeCall = usePlaceCall();
-  const { data: quote, error } = useResource(useStores().phone.quote({ number }));
+  const resource = useStores().phone.quote({ number });
+  const { data: quote, error, isRetrying } = useResource(resource);
+  if (hasErrorCode(error, 'timeout', 'offline', 'internal')) {
+    return <LoadingState error={isRetrying ? null : error} onRetry={resource.refresh} />;
+  }
   return (
     <>
       {quote && balance < quote.centsPerMin ? (
@@ -53,7 +63,8 @@ function QuotedCall({ number, balance }: { number: string; balance: number }) {
   );
 }
 
-export function DialAction({ number, account }: DialActionProps) {
+export function DialAction({ number }: DialActionProps) {
+  const account = useStores().phone.account({});
   const { t } = useFormatter();
   const offlineReason = useOfflineReason();
   if (isEmergencyNumber(number)) {
@@ -66,16 +77,20 @@ export function DialAction({ number, account }: DialActionProps) {
       </>
     );
   }
-  if (account?.hasOutsideLine && !offlineReason && number.length >= MIN_QUOTED_LENGTH) {
-    return <QuotedCall number={number} balance={account.balance} />;
+  if (offlineReason) {
+    return <DisabledCallButton reason={offlineReason} />;
   }
   return (
-    <CallButton
-      disabledReason={
-        offlineReason ??
-        t(account?.hasOutsideLine === false ? 'errors.noOutsideLine' : 'errors.invalidNumber')
+    <ResourceView resource={account}>
+      {({ hasOutsideLine, balance }) =>
+        hasOutsideLine && number.length >= MIN_QUOTED_LENGTH ? (
+          <QuotedCall number={number} balance={balance} />
+        ) : (
+          <DisabledCallButton
+            reason={t(hasOutsideLine ? 'errors.invalidNumber' : 'errors.noOutsideLine')}
+          />
+        )
       }
-      onPress={() => {}}
-    />
+    </ResourceView>
   );
 }

@@ -101,7 +101,7 @@ export function DialerScreen() {
                 onPress={() => setNumber(number.slice(0, -1))}
               />
             </Keypad>
-            <DialAction number={number} account={account} />
+            <DialAction number={number} />
           </Padded>
         </ScrollView>
       )}

@@ -6,7 +6,7 @@ import type { Unsubscribe } from '../domain/platform';
 /** Some data changes with the time alone, such as a gas period or a promotion, and no topic says so. */
 const MAX_AGE_ON_OPEN_MS = MINUTE_MS;
 
-export interface ResourceState<Data> {
+interface ResourceState<Data> {
   data: Data | undefined;
   error: ApiError | null;
   isLoading: boolean;

@@ -8,7 +8,7 @@ export const office = {
   household: ['Household', '家戶成員'],
   noHouseholds: ['No homes yet', '還沒有住戶資料'],
   noHouseholdsHint: [
-    'Import your roster, or add the first home with +.',
+    'Import your roster, or tap + to add a home.',
     '請匯入住戶名冊，或按「＋」新增第一戶。',
   ],
   addHousehold: ['Add a home', '新增一戶'],

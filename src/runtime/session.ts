@@ -59,7 +59,8 @@ export async function openSession(parts: SessionParts) {
 
   const getFormatter = () => parts.createFormatter(identity.getState().community.timezone);
   const notifications = startNotifications({
-    platform,
+    // Nothing is pushed to a door panel.
+    platform: initialIdentity.member ? platform : { ...platform, push: undefined },
     connection,
     getFormatter,
     fetchPushToken: () => services.account.enablePush({}),

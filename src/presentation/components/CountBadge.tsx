@@ -14,7 +14,7 @@ export function CountBadge({ count }: CountBadgeProps) {
   }
   return (
     <View style={[styles.badge, { backgroundColor }]}>
-      <Text variant="badge" tone="onBrand" isCentered>
+      <Text maxFontSizeMultiplier={1.3} variant="badge" tone="onBrand" isCentered>
         {count > 99 ? '99+' : count}
       </Text>
     </View>

@@ -27,6 +27,7 @@ const createPhoneProject = platform => ({
 
 module.exports = {
   testTimeout: 60_000,
+  maxWorkers: 2,
   projects: [
     {
       displayName: 'node',
